@@ -1,0 +1,42 @@
+export const PAPER_PATTERNS = ['plain', 'lined', 'grid', 'dot', 'legal'];
+export const ATTACHMENTS = ['none', 'tape', 'pin', 'clip'];
+export const CARD_SIZES = ['S', 'M', 'L'];
+
+export function getPlainText(richDoc) {
+  return richDoc.blocks.map(getBlockText).join('\n');
+}
+
+export function getBlockText(block) {
+  return block.runs.map(run => run.text).join('');
+}
+
+/** A tombstone is what remains of a note that was deleted forever. */
+export function isTombstone(record) {
+  return record.purgedAt !== undefined;
+}
+
+/** Returns the fields of `record` that leave the device, in sync and backups. */
+export function pickPortableFields(record) {
+  const {id, updatedAt} = record;
+  if (isTombstone(record)) {
+    return {id, updatedAt, purgedAt: record.purgedAt};
+  }
+  return {
+    id,
+    title: record.title,
+    body: record.body,
+    themeId: record.themeId,
+    fontId: record.fontId,
+    colorHex: record.colorHex,
+    paperPattern: record.paperPattern,
+    textSize: record.textSize,
+    attachment: record.attachment,
+    cardSize: record.cardSize,
+    x: record.x,
+    y: record.y,
+    starred: record.starred,
+    createdAt: record.createdAt,
+    updatedAt,
+    deletedAt: record.deletedAt,
+  };
+}
