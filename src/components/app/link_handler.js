@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react';
+import {useEffect, useEffectEvent} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SheetManager} from 'react-native-actions-sheet';
+
+import {useOpenNewNote} from '../hooks/use_open_new_note';
+import {useServices} from '../hooks/use_services';
+import {useStore} from '../hooks/use_store';
+
+/** Navigates to the pending deep link. Mount it once navigation is ready. */
+export const LinkHandler = observer(function LinkHandler() {
+  const navigation = useNavigation();
+  const store = useStore();
+  const {links, toast} = useServices();
+  const openNewNote = useOpenNewNote();
+  const {t} = useTranslation();
+  const {pendingLink} = store.links;
+  const hasLoadedNotes = store.notes.loadState === 'loaded';
+
+  function showOverBoard(routes) {
+    const [boardRoute] = navigation.getRootState().routes;
+    navigation.reset({index: routes.length, routes: [boardRoute, ...routes]});
+  }
+
+  function openNote(noteId) {
+    if (store.notes.getNote(noteId)?.deletedAt !== null) {
+      showOverBoard([]);
+      toast.showToast(t('common.noteWasDeleted'));
+    } else if (store.editor.noteId === noteId) {
+      navigation.navigate('Editor', {noteId}, {pop: true});
+    } else {
+      showOverBoard([{name: 'Editor', params: {noteId}}]);
+    }
+  }
+
+  const openLink = useEffectEvent(async link => {
+    await store.editor.flushDraft();
+    SheetManager.hideAll();
+    switch (link.type) {
+      case 'note':
+        openNote(link.noteId);
+        break;
+      case 'premium':
+        navigation.navigate('Premium');
+        break;
+      case 'widgets':
+        showOverBoard([{name: 'Settings'}, {name: 'Widgets'}]);
+        break;
+      case 'new':
+        showOverBoard([]);
+        openNewNote();
+        break;
+    }
+  });
+
+  // Android can create a new activity, with its own initial URL, while the
+  // store lives on, so this runs per mount.
+  useEffect(() => {
+    links.getInitialUrl().then(url => url && store.links.openUrl(url));
+    return links.addUrlListener(store.links.openUrl);
+  }, [links, store]);
+
+  useEffect(() => {
+    if (pendingLink && hasLoadedNotes) {
+      store.links.clearPendingLink();
+      openLink(pendingLink);
+    }
+  }, [pendingLink, hasLoadedNotes, store]);
+
+  return null;
+});

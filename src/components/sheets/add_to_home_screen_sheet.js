@@ -1,0 +1,3 @@
+export function AddToHomeScreenSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CardSizeSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DefaultThemeSheet() {
+  return null;
+}

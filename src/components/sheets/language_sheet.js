@@ -1,0 +1,3 @@
+export function LanguageSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ThemeStyleSheet() {
+  return null;
+}

@@ -1,0 +1,27 @@
+import {Alert} from 'react-native';
+
+export const dialog = {
+  /** Resolves to whether the user confirmed. */
+  requestConfirmation({
+    title,
+    message,
+    confirmLabel,
+    cancelLabel,
+    isDestructive = false,
+  }) {
+    return new Promise(resolve => {
+      const buttons = [
+        {text: cancelLabel, style: 'cancel', onPress: () => resolve(false)},
+        {
+          text: confirmLabel,
+          style: isDestructive ? 'destructive' : 'default',
+          onPress: () => resolve(true),
+        },
+      ];
+      Alert.alert(title, message, buttons, {
+        cancelable: true,
+        onDismiss: () => resolve(false),
+      });
+    });
+  },
+};

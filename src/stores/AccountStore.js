@@ -1,0 +1,7 @@
+import {types} from 'mobx-state-tree';
+
+export const AccountStore = types
+  .model('AccountStore', {isSignedIn: false, syncEnabled: false})
+  .actions(() => ({
+    async loadAccount() {},
+  }));

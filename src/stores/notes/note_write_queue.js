@@ -1,0 +1,50 @@
+import {SECOND_MS} from '../../utils/durations';
+import {writeRecords} from './note_storage_format';
+
+const WRITE_RETRY_DELAY_MS = 5 * SECOND_MS;
+
+/** Writes records in order. A record stays queued until its write succeeds. */
+export function createNoteWriteQueue(storage, onWriteSettled) {
+  const pendingRecordsById = new Map();
+  let lastFlush = Promise.resolve(true);
+  let retryTimer = null;
+
+  function cancelRetry() {
+    clearTimeout(retryTimer);
+  }
+
+  async function writePendingRecords() {
+    cancelRetry();
+    const records = [...pendingRecordsById.values()];
+    try {
+      await writeRecords(storage, records);
+    } catch {
+      retryTimer = setTimeout(flushWrites, WRITE_RETRY_DELAY_MS);
+      return false;
+    }
+    for (const record of records) {
+      // A newer version may have been queued during the write.
+      if (pendingRecordsById.get(record.id) === record) {
+        pendingRecordsById.delete(record.id);
+      }
+    }
+    return true;
+  }
+
+  /** Resolves to whether every record queued so far is in storage. */
+  function flushWrites() {
+    lastFlush = lastFlush.then(async () => {
+      const isWritten = await writePendingRecords();
+      onWriteSettled(isWritten);
+      return isWritten;
+    });
+    return lastFlush;
+  }
+
+  function enqueueRecords(records) {
+    records.forEach(record => pendingRecordsById.set(record.id, record));
+    return flushWrites();
+  }
+
+  return {enqueueRecords, flushWrites, cancelRetry};
+}

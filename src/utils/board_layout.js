@@ -1,0 +1,3 @@
+export function findFreeSlot() {
+  return {x: 16, y: 16};
+}

@@ -1,0 +1,86 @@
+import {getPlainText, pickPortableFields} from '@paperpin/protocol/note_fields';
+import uuid from 'react-native-uuid';
+
+export const NOTE_DEFAULTS = {
+  title: '',
+  body: {blocks: []},
+  themeId: 'classic',
+  fontId: 'device',
+  colorHex: '#FFE678',
+  paperPattern: 'plain',
+  textSize: 17,
+  attachment: 'none',
+  cardSize: 'M',
+  starred: false,
+  deletedAt: null,
+};
+
+const FIRST_TEXT_LINE_PATTERN = /\S.*/;
+
+export function isNoteEmpty(note) {
+  return note.title.trim() === '' && note.plainText.trim() === '';
+}
+
+/** Returns the title, or else the first line with text, or else ''. */
+export function getNoteHeading(note) {
+  const [firstLine = ''] = FIRST_TEXT_LINE_PATTERN.exec(note.plainText) ?? [];
+  return note.title.trim() || firstLine.trim();
+}
+
+/** Returns the same id on every device for the same arguments. */
+export function deriveNoteId(noteId, seedText) {
+  // JSON escapes lone surrogates, on which the UTF-8 encoder of v5 throws.
+  return uuid.v5(JSON.stringify([noteId, seedText]), uuid.OID);
+}
+
+export function createLocalRecord(portableNote, localFields) {
+  return {
+    ...portableNote,
+    plainText: getPlainText(portableNote.body),
+    reminderId: null,
+    syncVersion: 0,
+    dirty: true,
+    ...localFields,
+  };
+}
+
+export function createNoteRecord(fields, now) {
+  return createLocalRecord({
+    id: uuid.v4(),
+    ...NOTE_DEFAULTS,
+    createdAt: now,
+    updatedAt: now,
+    ...fields,
+  });
+}
+
+/** Increases even when `now` is behind the clock that set `updatedAt`. */
+export function getNextUpdatedAt(record, now) {
+  return Math.max(now, record.updatedAt + 1);
+}
+
+function getSyncBase(note) {
+  return note.dirty ? note.base : pickPortableFields(note);
+}
+
+/** Returns a dirty copy of `note` that remembers its last synced state. */
+export function applyNoteChanges(note, changes) {
+  return {
+    ...note,
+    ...changes,
+    plainText: changes.body ? getPlainText(changes.body) : note.plainText,
+    dirty: true,
+    base: getSyncBase(note),
+  };
+}
+
+export function createTombstone(note, now) {
+  return {
+    id: note.id,
+    updatedAt: getNextUpdatedAt(note, now),
+    purgedAt: now,
+    syncVersion: note.syncVersion,
+    dirty: true,
+    base: getSyncBase(note),
+  };
+}

@@ -1,0 +1,4 @@
+export function createFakeClipboard() {
+  const copiedTexts = [];
+  return {copiedTexts, copyText: text => copiedTexts.push(text)};
+}

@@ -1,0 +1,4 @@
+export function createFakeToast() {
+  const messages = [];
+  return {messages, showToast: message => messages.push(message)};
+}

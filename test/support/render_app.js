@@ -1,0 +1,15 @@
+import {act, render} from '@testing-library/react-native';
+
+import {getAppStore} from '../../src/components/app/app_store';
+import {PaperpinApp} from '../../src/PaperpinApp';
+import {createTestServices, trackTestStore} from './create_test_store';
+
+/** Launches the app. `options` holds service overrides and stored `notes`. */
+export async function renderApp(options) {
+  const services = await createTestServices(options);
+  render(<PaperpinApp services={services} />);
+  const store = getAppStore(services);
+  trackTestStore(store);
+  await act(async () => {});
+  return {store, services, ...services};
+}
