@@ -1,0 +1,6 @@
+/** Text in `children` is added as text nodes, never parsed as HTML. */
+export function createElement(tagName, properties, ...children) {
+  const element = Object.assign(document.createElement(tagName), properties);
+  element.append(...children);
+  return element;
+}

@@ -1,0 +1,19 @@
+import {getAppStore} from '../../src/components/app/app_store';
+import {PaperpinApp} from '../../src/PaperpinApp';
+import {addSampleNotes} from '../sample_notes';
+import {urlParameters} from './preview_device';
+import {createPreviewServices} from './services';
+import {installTouchBehavior} from './touch_behavior';
+
+export async function loadPreviewApp() {
+  document.body.classList.toggle('framed', urlParameters.has('framed'));
+  installTouchBehavior();
+  const services = createPreviewServices();
+  const store = getAppStore(services);
+  if (urlParameters.has('samples')) {
+    await addSampleNotes(store);
+  }
+  // Browser tests arrange their notes through the store.
+  window.previewStore = store;
+  return <PaperpinApp services={services} />;
+}

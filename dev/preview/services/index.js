@@ -1,0 +1,44 @@
+import {createSyncApi} from '../../../src/api/SyncApi';
+import {createFakeHaptics} from '../../../test/fakes/fake_haptics';
+import {PreviewAdBanner} from './preview_ad_banner';
+import {createPreviewBilling} from './preview_billing';
+import {PreviewDatePicker} from './preview_date_picker';
+import {previewDialog} from './preview_dialog';
+import {previewFilePicker} from './preview_file_picker';
+import {previewImageCapture} from './preview_image_capture';
+import {previewNetwork, rejectWhileOffline} from './preview_network';
+import {createPreviewReminderScheduler} from './preview_reminder_scheduler';
+import {previewClipboard, previewSharing} from './preview_sharing';
+import {createPreviewStorage} from './preview_storage';
+import {
+  createPreviewAppState,
+  previewLinks,
+  previewLocale,
+} from './preview_system';
+import {previewToast} from './preview_toast';
+import {createPreviewWidgetStorage} from './preview_widget_storage';
+
+export function createPreviewServices() {
+  return {
+    AdBanner: PreviewAdBanner,
+    appState: createPreviewAppState(),
+    billing: createPreviewBilling(),
+    clipboard: previewClipboard,
+    DatePicker: PreviewDatePicker,
+    dialog: previewDialog,
+    filePicker: previewFilePicker,
+    haptics: createFakeHaptics(),
+    imageCapture: previewImageCapture,
+    links: previewLinks,
+    locale: previewLocale,
+    network: previewNetwork,
+    reminderScheduler: createPreviewReminderScheduler(),
+    secureStorage: createPreviewStorage('secure'),
+    sharing: previewSharing,
+    storage: createPreviewStorage('notes'),
+    // Vite forwards /api to the dev API.
+    syncApi: rejectWhileOffline(createSyncApi('/api')),
+    toast: previewToast,
+    widgetStorage: createPreviewWidgetStorage(),
+  };
+}

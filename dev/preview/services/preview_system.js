@@ -1,0 +1,41 @@
+import {createFakeAppState} from '../../../test/fakes/fake_app_state';
+import {
+  addDeviceListener,
+  emitDeviceEvent,
+  urlParameters,
+} from '../preview_device';
+import {previewToast} from './preview_toast';
+
+export function createPreviewAppState() {
+  const appState = createFakeAppState();
+  addDeviceListener('appState', appState.setActive);
+
+  // Opening a link or touching the app brings it to the foreground.
+  function resumeApp() {
+    if (!appState.isActive()) {
+      emitDeviceEvent('appState', true);
+    }
+  }
+  addDeviceListener('openUrl', resumeApp);
+  document.addEventListener('pointerdown', resumeApp, {capture: true});
+  document.addEventListener('visibilitychange', () =>
+    appState.setActive(!document.hidden),
+  );
+  return appState;
+}
+
+export const previewLinks = {
+  getInitialUrl: async () => urlParameters.get('link'),
+  addUrlListener: listener => addDeviceListener('openUrl', listener),
+  async openSettings() {
+    previewToast.showToast('A phone opens its system settings here.');
+  },
+};
+
+export const previewLocale = {
+  getLanguageTags: () => [...navigator.languages],
+  uses24HourClock() {
+    const format = new Intl.DateTimeFormat(undefined, {hour: 'numeric'});
+    return !format.resolvedOptions().hour12;
+  },
+};

@@ -1,0 +1,3 @@
+export function createPreviewWidgetStorage() {
+  return {runBackgroundTask: task => task()};
+}

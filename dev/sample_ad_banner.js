@@ -1,0 +1,3 @@
+export function SampleAdBanner() {
+  return null;
+}
