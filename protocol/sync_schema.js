@@ -2,6 +2,7 @@
 import {z} from 'zod';
 
 import {isTombstone} from './note_fields.js';
+import {MAX_BLOCK_COUNT, MAX_RUN_COUNT} from './note_limits.js';
 import {noteSchema, tombstoneSchema} from './note_schema.js';
 
 export const MAX_UPLOAD_NOTE_COUNT = 200;
@@ -19,12 +20,35 @@ export function getJsonByteLength(value) {
   return new TextEncoder().encode(JSON.stringify(value)).length;
 }
 
+function toArray(value) {
+  return Array.isArray(value) ? value : [];
+}
+
+function countRuns(blocks) {
+  return blocks.reduce((sum, block) => sum + toArray(block?.runs).length, 0);
+}
+
+// zod reports every invalid array element before it checks the array's length,
+// which takes seconds for a million elements.
+const boundedRecordSchema = z.unknown().refine(
+  record => {
+    const blocks = toArray(record?.body?.blocks);
+    return (
+      blocks.length <= MAX_BLOCK_COUNT && countRuns(blocks) <= MAX_RUN_COUNT
+    );
+  },
+  {
+    path: ['body'],
+    error: `Too big: expected at most ${MAX_BLOCK_COUNT} blocks and ${MAX_RUN_COUNT} runs`,
+  },
+);
+
 // Not z.union, whose issues do not name the invalid field.
 function createRecordSchema(syncFields) {
   const noteVariant = noteSchema.extend(syncFields);
   const tombstoneVariant = tombstoneSchema.extend(syncFields);
 
-  return z.unknown().transform((record, context) => {
+  return boundedRecordSchema.transform((record, context) => {
     const schema = isTombstone(record ?? {}) ? tombstoneVariant : noteVariant;
     const {data, error} = schema.safeParse(record);
     if (error) {

@@ -9,6 +9,7 @@ const STATUS_BY_CODE = {
   email_taken: 409,
   conflicts_too_large: 409,
   body_too_large: 413,
+  unsupported_media_type: 415,
   note_limit_reached: 422,
   rate_limited: 429,
   internal_error: 500,

@@ -39,11 +39,14 @@ function createHandlers(dependencies) {
   return {
     signUp: body => accounts.signUp(body),
     signIn: body => accounts.signIn(body, CLIENT_ADDRESS),
-    signOut: token => accounts.signOut(token),
     requestPasswordReset: body =>
       accounts.requestPasswordReset(body, CLIENT_ADDRESS),
     confirmPasswordReset: body =>
       accounts.confirmPasswordReset(body, CLIENT_ADDRESS),
+    async signOut(token) {
+      await accounts.authenticateToken(token);
+      await accounts.signOut(token);
+    },
     async deleteAccount(token, password) {
       const account = await accounts.authenticateToken(token);
       await accounts.deleteAccount(account, {password}, CLIENT_ADDRESS);
