@@ -23,7 +23,7 @@ function saveCopy(notes, note, changes) {
     const fields = {...pickPortableFields(note), ...changes, id};
     const localFields = {
       deletionReceivedAt: fields.deletedAt === null ? undefined : Date.now(),
-      isLocalOnly: notes.getRecord(note.id)?.isLocalOnly,
+      uploadConsent: notes.getRecord(note.id)?.uploadConsent,
     };
     notes.putRecords([createLocalRecord(fields, localFields)]);
   }
