@@ -98,6 +98,7 @@ export const SyncStore = UploadQueueModel.named('SyncStore')
 
     async function executeRun() {
       if (!isRunnable()) {
+        self.endRun({hasFailed: false});
         return;
       }
       const session = createSyncSession(getRoot(self));

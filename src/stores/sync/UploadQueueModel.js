@@ -27,6 +27,9 @@ export const UploadQueueModel = types
     get localOnlyCount() {
       return self.localOnlyIds.size;
     },
+    get isUploadConsentDenied() {
+      return self.localOnlyIds.size > 0 && self.consentPendingIds.size === 0;
+    },
   }))
   .actions(self => ({
     indexRecords(records) {
