@@ -1,0 +1,70 @@
+import {StyleSheet} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+
+import {createRectPath} from '../../utils/svg_paths';
+import {createTextureTiles} from './paper_textures';
+import {ClipGroup} from './parts/clip_group';
+import {FrameImageProbes} from './parts/frame_image_probes';
+import {FrameImage} from './parts/frame_image';
+import {OUTLINE_SHADOW_LAYERS, Shadow} from './parts/shadow';
+
+// Android clips an Svg to its bounds, so they include room for the shadow.
+const SHADOW_MARGIN_UNITS = 12;
+
+// react-native-svg truncates `width` and `height` to whole points.
+function getViewportProps(paper, scale) {
+  const margin = paper.hasOutline ? Math.ceil(SHADOW_MARGIN_UNITS * scale) : 0;
+  const width = Math.ceil(paper.width * scale) + 2 * margin;
+  const height = Math.ceil(paper.height * scale) + 2 * margin;
+  const viewBox = [-margin, -margin, width, height].map(
+    points => points / scale,
+  );
+  return {
+    width,
+    height,
+    viewBox: viewBox.join(' '),
+    style: [styles.frame, {left: -margin, top: -margin}],
+  };
+}
+
+function renderImage(image, index) {
+  return <FrameImage key={`${index}:${image.source}`} {...image} />;
+}
+
+/** Draws the vector layers and the textures of `theme`, in units. */
+export function PaperFrame({theme, paper, scale}) {
+  const {Underlay, Surface, Overlay} = theme;
+  const {width, height, paperColor, hasOutline} = paper;
+  const outlinePath = hasOutline
+    ? theme.createOutlinePath(paper)
+    : createRectPath(0, 0, width, height);
+  const baseImages = theme.getBaseImages(paper);
+  const textureTiles = createTextureTiles(theme.textureOpacities, paper);
+
+  return (
+    <>
+      <Svg {...getViewportProps(paper, scale)}>
+        {hasOutline && Underlay && <Underlay {...paper} />}
+        {hasOutline && (
+          <Shadow path={outlinePath} layers={OUTLINE_SHADOW_LAYERS} />
+        )}
+        <Path
+          d={outlinePath}
+          fill={theme.baseColor ?? paperColor}
+          fillRule="evenodd"
+        />
+        <ClipGroup path={outlinePath}>
+          {baseImages.map(renderImage)}
+          <Surface {...paper} outlinePath={outlinePath} />
+          {textureTiles.map(renderImage)}
+        </ClipGroup>
+        {Overlay && <Overlay {...paper} />}
+      </Svg>
+      <FrameImageProbes images={[...baseImages, ...textureTiles]} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {position: 'absolute'},
+});

@@ -1,0 +1,135 @@
+import {memo} from 'react';
+import {PixelRatio, StyleSheet, View} from 'react-native';
+
+import {DOT_ROW} from '../../../assets/papers/patterns';
+import {
+  getTextColor,
+  isDarkColor,
+  setColorOpacity,
+} from '../../utils/paper_colors';
+import {createSequence} from '../../utils/sequences';
+import {MAX_PAPER_SCALE} from './paper_layout';
+import {getPaperTheme} from './paper_themes';
+import {TrackedImage} from './parts/tracked_image';
+
+// A rule's position in its line: below the baseline and CJK glyphs in every font.
+const RULE_OFFSET_RATIO = 0.88;
+// Whole pixels, so that every rule is equally thick.
+const RULE_WIDTH_POINTS = PixelRatio.roundToNearestPixel(0.7);
+const RULE_OPACITY = 0.2;
+const THEME_RULE_OPACITY = 0.55;
+const DOT_OPACITY = 0.38;
+const DOTS_PER_IMAGE = 32;
+const MARGIN_LINE_COLOR = 'rgba(229, 102, 107, 0.85)';
+const MARGIN_LINE_GAP_UNITS = 1.7;
+
+function getRuleColor(theme, paperColor) {
+  if (theme.ruleColor && !isDarkColor(paperColor)) {
+    return setColorOpacity(theme.ruleColor, THEME_RULE_OPACITY);
+  }
+  return setColorOpacity(getTextColor(theme, paperColor), RULE_OPACITY);
+}
+
+function getOffsets(start, end, pitch) {
+  return createSequence(
+    Math.ceil((end - start) / pitch),
+    index => start + index * pitch,
+  );
+}
+
+function renderRows(offsets, backgroundColor) {
+  return offsets.map(top => (
+    <View
+      key={top}
+      testID="pattern-row"
+      style={[styles.row, {top, backgroundColor}]}
+    />
+  ));
+}
+
+function renderColumns(offsets, backgroundColor) {
+  return offsets.map(left => (
+    <View
+      key={left}
+      testID="pattern-column"
+      style={[styles.column, {left, backgroundColor}]}
+    />
+  ));
+}
+
+// Not resizeMode="repeat": its tile cannot be scaled to the line height, and
+// Android allocates a bitmap of the whole view for it.
+function renderDots({rowOffsets, startX, endX, lineHeight, color}) {
+  const width = DOTS_PER_IMAGE * lineHeight;
+  const height = (DOT_ROW.height * width) / DOT_ROW.width;
+  return getOffsets(startX, endX, width).flatMap(left =>
+    rowOffsets.map(top => (
+      <TrackedImage
+        key={`${left}:${top}`}
+        testID="pattern-dots"
+        source={DOT_ROW.source}
+        tintColor={color}
+        style={[styles.dots, {left, top: top - height / 2, width, height}]}
+      />
+    )),
+  );
+}
+
+/**
+ * Draws `paperPattern` behind a `width` × `height` text area at the top left of
+ * its parent. It extends sideways by the theme's `patternOutsets`, at the
+ * paper's `scale`.
+ */
+export const PaperPattern = memo(function PaperPattern({
+  themeId,
+  colorHex,
+  paperPattern,
+  lineHeight,
+  width,
+  height,
+  scale = MAX_PAPER_SCALE,
+}) {
+  const theme = getPaperTheme(themeId);
+  const pattern =
+    paperPattern === 'plain' ? theme.defaultPattern : paperPattern;
+  if (pattern === 'plain') {
+    return null;
+  }
+  const leftOutset = theme.patternOutsets.left * scale;
+  const endX = leftOutset + width + theme.patternOutsets.right * scale;
+  const startX = leftOutset % lineHeight;
+  const rowOffsets = getOffsets(
+    Math.round(lineHeight * RULE_OFFSET_RATIO),
+    height,
+    lineHeight,
+  );
+  const ruleColor = getRuleColor(theme, colorHex);
+  const dotColor = setColorOpacity(getTextColor(theme, colorHex), DOT_OPACITY);
+  const hasMarginLines = pattern === 'legal' && !theme.hasMarginLines;
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.pattern, {left: -leftOutset, width: endX, height}]}>
+      {pattern === 'dot'
+        ? renderDots({rowOffsets, startX, endX, lineHeight, color: dotColor})
+        : renderRows(rowOffsets, ruleColor)}
+      {pattern === 'grid' &&
+        renderColumns(getOffsets(startX, endX, lineHeight), ruleColor)}
+      {hasMarginLines &&
+        renderColumns([0, MARGIN_LINE_GAP_UNITS * scale], MARGIN_LINE_COLOR)}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  pattern: {
+    position: 'absolute',
+    top: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  row: {position: 'absolute', left: 0, right: 0, height: RULE_WIDTH_POINTS},
+  column: {position: 'absolute', top: 0, bottom: 0, width: RULE_WIDTH_POINTS},
+  dots: {position: 'absolute'},
+});

@@ -1,0 +1,18 @@
+export const NOTE_COLORS = [
+  {colorHex: '#FFE678', nameKey: 'papers.colorLemon'},
+  {colorHex: '#FFCB94', nameKey: 'papers.colorApricot'},
+  {colorHex: '#FFB0A0', nameKey: 'papers.colorCoral'},
+  {colorHex: '#FCC9DA', nameKey: 'papers.colorPink'},
+  {colorHex: '#DCCCF5', nameKey: 'papers.colorLilac'},
+  {colorHex: '#BCDFF7', nameKey: 'papers.colorSky'},
+  {colorHex: '#BDEBD5', nameKey: 'papers.colorMint'},
+  {colorHex: '#DCEDA2', nameKey: 'papers.colorLime'},
+  {colorHex: '#FEFCF6', nameKey: 'papers.colorWhite'},
+  {colorHex: '#F3EAD6', nameKey: 'papers.colorIvory'},
+  {colorHex: '#D2AC7C', nameKey: 'papers.colorTan'},
+  {colorHex: '#DADEE3', nameKey: 'papers.colorGray'},
+  {colorHex: '#B01E1E', nameKey: 'papers.colorRed'},
+  {colorHex: '#17483A', nameKey: 'papers.colorGreen'},
+  {colorHex: '#1B4C8C', nameKey: 'papers.colorBlue'},
+  {colorHex: '#30343C', nameKey: 'papers.colorCharcoal'},
+];

@@ -1,0 +1,3 @@
+export function createRectPath(x, y, width, height) {
+  return `M${x} ${y}h${width}v${height}h${-width}Z`;
+}
