@@ -1,0 +1,78 @@
+import {MAX_NOTE_COUNT} from '@paperpin/protocol/note_limits';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {SPACING} from '../../theme/metrics';
+import {MAX_BACKUP_MEGABYTES} from '../../utils/backup_format';
+import {Banner} from '../controls/banner';
+
+const FAILURE_KEYS = {
+  nothingToExport: 'backup.nothingToExport',
+  exportTooLarge: 'backup.exportTooLarge',
+  exportFailed: 'backup.exportFailed',
+  unreadable: 'backup.unreadable',
+  tooLarge: 'backup.tooLarge',
+  foreign: 'backup.foreign',
+  truncated: 'backup.truncated',
+  newerFormat: 'backup.newerFormat',
+  invalidNote: 'backup.invalidNote',
+  noteLimit: 'backup.noteLimit',
+};
+
+function describeExport({exportedCount, omittedCount}, t) {
+  return {
+    hasFailure: omittedCount > 0,
+    lines: [
+      t('backup.exported', {count: exportedCount}),
+      omittedCount > 0 && t('backup.omitted', {count: omittedCount}),
+    ],
+  };
+}
+
+function describeImport({activeCount, trashedCount, skippedCount, isSaved}, t) {
+  return {
+    hasFailure: !isSaved,
+    lines: [
+      activeCount + trashedCount === 0 && t('backup.nothingAdded'),
+      activeCount > 0 && t('backup.added', {count: activeCount}),
+      trashedCount > 0 && t('backup.addedToTrash', {count: trashedCount}),
+      skippedCount > 0 && t('backup.skipped', {count: skippedCount}),
+      !isSaved && t('common.writeFailed'),
+    ],
+  };
+}
+
+function describeResult(result, t) {
+  if (result.status === 'exported') {
+    return describeExport(result, t);
+  }
+  if (result.status === 'imported') {
+    return describeImport(result, t);
+  }
+  const message = t(FAILURE_KEYS[result.status], {
+    noteNumber: result.noteNumber,
+    maxMegabytes: MAX_BACKUP_MEGABYTES,
+    maxNoteCount: MAX_NOTE_COUNT,
+  });
+  return {hasFailure: true, lines: [message]};
+}
+
+export function BackupResult({result}) {
+  const {t} = useTranslation();
+  const {hasFailure, lines} = describeResult(result, t);
+
+  return (
+    <Banner
+      icon={hasFailure ? TriangleAlert : CircleCheck}
+      tone={hasFailure ? 'danger' : 'info'}
+      message={lines.filter(Boolean).join('\n')}
+      style={styles.banner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {margin: SPACING.sm},
+});
