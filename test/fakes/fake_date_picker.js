@@ -1,3 +1,6 @@
-export function FakeDatePicker() {
-  return null;
+import {View} from 'react-native';
+
+/** Fire 'change' with a timestamp on the `date-picker` view to pick a time. */
+export function FakeDatePicker({timestamp}) {
+  return <View testID="date-picker" aria-valuenow={timestamp} />;
 }
