@@ -28,9 +28,13 @@ CREATE TABLE notes (
   byte_length integer NOT NULL,
   -- JSON. Not jsonb, which rejects the escapes of NUL and lone surrogates.
   content text NOT NULL,
-  PRIMARY KEY (user_id, note_id),
-  UNIQUE (user_id, sync_version)
+  PRIMARY KEY (user_id, note_id)
 );
+
+-- The predicate holds for every row. It keeps the planner from using this index
+-- for a lookup by note_id, which would scan all notes of the account.
+CREATE UNIQUE INDEX notes_sync_version_index ON notes (user_id, sync_version)
+WHERE sync_version > 0;
 
 CREATE TABLE reset_codes (
   email_digest text PRIMARY KEY,

@@ -29,10 +29,14 @@ async function upsertNotes(runQuery, userId, notes) {
 }
 
 function createTransaction(runQuery, userId, counters) {
+  // A join on whole primary keys. With `note_id = ANY(...)` the planner scans
+  // every note of an account that its statistics do not cover yet.
   async function selectNotes(columns, noteIds) {
     const {rows} = await runQuery(
-      `SELECT ${columns} FROM notes WHERE user_id = $1 AND note_id = ANY($2)`,
-      [userId, noteIds],
+      `SELECT ${columns}
+       FROM unnest($1::uuid[], $2::uuid[]) AS keys (user_id, note_id)
+       JOIN notes USING (user_id, note_id)`,
+      [noteIds.map(() => userId), noteIds],
     );
     return rows;
   }
