@@ -18,7 +18,7 @@ async function exportImage(svgPath) {
     throw new Error(`${svgPath} has no viewBox attribute`);
   }
   await sharp(svg, {density: SVG_UNITS_PER_INCH * PIXELS_PER_UNIT})
-    .png({compressionLevel: 9})
+    .png({palette: true, effort: 10})
     .toFile(svgPath.replace(/\.svg$/, '.png'));
   const [x, y, width, height] = viewBox.split(' ').map(Number);
   return {name: path.basename(svgPath, '.svg'), x, y, width, height};

@@ -5,6 +5,7 @@ extend([a11yPlugin]);
 
 export const WHITE = '#FFFFFF';
 export const BLACK = '#000000';
+export const GOLD = '#F0CB72';
 
 const DARK_NEUTRAL_COLOR = '#22201E';
 const LIGHT_NEUTRAL_COLOR = '#FFFBF2';

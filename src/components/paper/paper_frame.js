@@ -33,7 +33,7 @@ function renderImage(image, index) {
 
 /** Draws the vector layers and the textures of `theme`, in units. */
 export function PaperFrame({theme, paper, scale}) {
-  const {Underlay, Surface, Overlay} = theme;
+  const {Underlay, Base, Surface, Overlay} = theme;
   const {width, height, paperColor, hasOutline} = paper;
   const outlinePath = hasOutline
     ? theme.createOutlinePath(paper)
@@ -54,6 +54,7 @@ export function PaperFrame({theme, paper, scale}) {
           fillRule="evenodd"
         />
         <ClipGroup path={outlinePath}>
+          {Base && <Base {...paper} />}
           {baseImages.map(renderImage)}
           <Surface {...paper} outlinePath={outlinePath} />
           {textureTiles.map(renderImage)}

@@ -7,7 +7,7 @@ import {
   isDarkColor,
   setColorOpacity,
 } from '../../utils/paper_colors';
-import {createSequence} from '../../utils/sequences';
+import {createRange} from '../../utils/sequences';
 import {MAX_PAPER_SCALE} from './paper_layout';
 import {getPaperTheme} from './paper_themes';
 import {TrackedImage} from './parts/tracked_image';
@@ -28,13 +28,6 @@ function getRuleColor(theme, paperColor) {
     return setColorOpacity(theme.ruleColor, THEME_RULE_OPACITY);
   }
   return setColorOpacity(getTextColor(theme, paperColor), RULE_OPACITY);
-}
-
-function getOffsets(start, end, pitch) {
-  return createSequence(
-    Math.ceil((end - start) / pitch),
-    index => start + index * pitch,
-  );
 }
 
 function renderRows(offsets, backgroundColor) {
@@ -62,7 +55,7 @@ function renderColumns(offsets, backgroundColor) {
 function renderDots({rowOffsets, startX, endX, lineHeight, color}) {
   const width = DOTS_PER_IMAGE * lineHeight;
   const height = (DOT_ROW.height * width) / DOT_ROW.width;
-  return getOffsets(startX, endX, width).flatMap(left =>
+  return createRange(startX, endX, width).flatMap(left =>
     rowOffsets.map(top => (
       <TrackedImage
         key={`${left}:${top}`}
@@ -98,11 +91,9 @@ export const PaperPattern = memo(function PaperPattern({
   const leftOutset = theme.patternOutsets.left * scale;
   const endX = leftOutset + width + theme.patternOutsets.right * scale;
   const startX = leftOutset % lineHeight;
-  const rowOffsets = getOffsets(
-    Math.round(lineHeight * RULE_OFFSET_RATIO),
-    height,
-    lineHeight,
-  );
+  // The first rule belongs to the line above the text area.
+  const topOutset = Math.round(lineHeight * (1 - RULE_OFFSET_RATIO));
+  const rowOffsets = createRange(0, topOutset + height, lineHeight);
   const ruleColor = getRuleColor(theme, colorHex);
   const dotColor = setColorOpacity(getTextColor(theme, colorHex), DOT_OPACITY);
   const hasMarginLines = pattern === 'legal' && !theme.hasMarginLines;
@@ -110,12 +101,26 @@ export const PaperPattern = memo(function PaperPattern({
   return (
     <View
       aria-hidden
-      style={[styles.pattern, {left: -leftOutset, width: endX, height}]}>
+      style={[
+        styles.pattern,
+        {
+          left: -leftOutset,
+          top: -topOutset,
+          width: endX,
+          height: topOutset + height,
+        },
+      ]}>
       {pattern === 'dot'
-        ? renderDots({rowOffsets, startX, endX, lineHeight, color: dotColor})
+        ? renderDots({
+            rowOffsets: rowOffsets.slice(1),
+            startX,
+            endX,
+            lineHeight,
+            color: dotColor,
+          })
         : renderRows(rowOffsets, ruleColor)}
       {pattern === 'grid' &&
-        renderColumns(getOffsets(startX, endX, lineHeight), ruleColor)}
+        renderColumns(createRange(startX, endX, lineHeight), ruleColor)}
       {hasMarginLines &&
         renderColumns([0, MARGIN_LINE_GAP_UNITS * scale], MARGIN_LINE_COLOR)}
     </View>
@@ -125,7 +130,6 @@ export const PaperPattern = memo(function PaperPattern({
 const styles = StyleSheet.create({
   pattern: {
     position: 'absolute',
-    top: 0,
     overflow: 'hidden',
     pointerEvents: 'none',
   },

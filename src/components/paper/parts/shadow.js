@@ -19,7 +19,9 @@ const DETAIL_SHADOW_LAYERS = [
   {width: 7.8, opacity: 0.025, offsetY: 3.6},
 ];
 
-export const CONTACT_SHADOW_LAYERS = DETAIL_SHADOW_LAYERS.slice(0, 2);
+export const CONTACT_SHADOW_LAYERS = [
+  {width: 1.5, opacity: 0.15, offsetY: 0.75},
+];
 
 /** Stacks translucent strokes, because phones draw SVG blurs differently. */
 export function Shadow({path, layers = DETAIL_SHADOW_LAYERS, scale = 1}) {
