@@ -1,0 +1,83 @@
+import {PAPER_PATTERNS} from '@paperpin/protocol/note_fields';
+
+import {PAPER_THEMES} from '../../../src/components/paper/paper_themes';
+import {NOTE_FONTS} from '../../../src/theme/fonts';
+import {NOTE_COLORS} from '../../../src/theme/note_colors';
+import {buildNote} from '../../../test/fakes/note_builders';
+import {getSampleFields} from '../../sample_note_fields';
+
+const SQUARE = {width: 176, height: 176};
+const ATTACHMENTS = ['tape', 'pin', 'clip'];
+const TEXT_SIZES = [12, 17, 24, 32];
+const FONT_SAMPLE_TEXTS = [
+  'Pick up the bike on Friday',
+  '금요일에 자전거 찾기',
+  '金曜日に自転車を受け取る',
+  '周五去取自行车',
+];
+
+function buildSample(themeId, overrides) {
+  return buildNote(getSampleFields(themeId, overrides));
+}
+
+function buildThemeSamples(getOverrides) {
+  return PAPER_THEMES.map((theme, index) =>
+    buildSample(theme.id, getOverrides?.(index)),
+  );
+}
+
+function buildFontSamples(getOverrides, values) {
+  return NOTE_FONTS.flatMap(font =>
+    values.map(value =>
+      buildSample('notebook', {fontId: font.id, ...getOverrides(value)}),
+    ),
+  );
+}
+
+export const GALLERY_SECTIONS = {
+  square: {cardProps: SQUARE, notes: buildThemeSamples()},
+  wide: {cardProps: {width: 352, height: 176}, notes: buildThemeSamples()},
+  tall: {cardProps: {width: 358, height: 640}, notes: buildThemeSamples()},
+  small: {
+    cardProps: {width: 64, height: 64, textScale: 64 / SQUARE.width},
+    notes: buildThemeSamples(),
+  },
+  widgets: {
+    cardProps: {width: 170, height: 170, isFullBleed: true},
+    notes: buildThemeSamples(),
+  },
+  colors: {
+    cardProps: SQUARE,
+    notes: buildThemeSamples(index => ({
+      colorHex: NOTE_COLORS.at(-1 - index).colorHex,
+    })),
+  },
+  styles: {
+    cardProps: SQUARE,
+    notes: buildThemeSamples(index => ({
+      paperPattern: PAPER_PATTERNS.at(-1 - (index % PAPER_PATTERNS.length)),
+      attachment: ATTACHMENTS[index % ATTACHMENTS.length],
+    })),
+  },
+  fonts: {
+    cardProps: SQUARE,
+    notes: buildFontSamples(
+      text => ({title: text, lines: [text, `[x] ${text}`]}),
+      FONT_SAMPLE_TEXTS,
+    ),
+  },
+  sizes: {
+    cardProps: SQUARE,
+    notes: buildFontSamples(
+      textSize => ({
+        textSize,
+        title: 'Weekend',
+        lines: [
+          '[ ] Water the fern',
+          'Ask Maya about the blue teapot from the shop on Mill Lane',
+        ],
+      }),
+      TEXT_SIZES,
+    ),
+  },
+};
