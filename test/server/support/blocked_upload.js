@@ -1,0 +1,44 @@
+import {setTimeout} from 'node:timers/promises';
+
+import {Client} from 'pg';
+
+import {buildWireNote} from './wire_notes';
+
+const POLL_INTERVAL_MS = 20;
+
+export async function waitUntil(predicate) {
+  while (!(await predicate())) {
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+}
+
+/**
+ * Starts an upload and resolves once it waits for the account's row lock.
+ * `releaseLock` then resolves to the upload's reply or error.
+ */
+export async function startBlockedUpload({databaseUrl, syncApi, session}) {
+  const client = new Client(databaseUrl);
+  await client.connect();
+  await client.query('BEGIN');
+  await client.query('SELECT FROM accounts WHERE user_id = $1 FOR UPDATE', [
+    session.userId,
+  ]);
+
+  const outcome = syncApi
+    .uploadNotes(session.token, [buildWireNote()])
+    .catch(error => error);
+  await waitUntil(async () => {
+    const {rowCount} = await client.query(
+      `SELECT FROM pg_locks
+       WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`,
+    );
+    return rowCount > 0;
+  });
+
+  return {
+    async releaseLock() {
+      await client.end();
+      return outcome;
+    },
+  };
+}
