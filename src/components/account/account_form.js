@@ -1,0 +1,69 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {SPACING} from '../../theme/metrics';
+import {AppText} from '../controls/app_text';
+import {Button} from '../controls/button';
+import {ScrollScreen} from '../controls/scroll_screen';
+import {RequestBanner} from './request_banner';
+
+// In a shorter window the illustration would push the button off the screen.
+const MIN_ILLUSTRATED_HEIGHT = 740;
+
+/** The layout of an account screen. `children` are the fields of `form`. */
+export function AccountForm({
+  form,
+  illustration,
+  title,
+  message,
+  submitLabel,
+  submitVariant,
+  footer,
+  children,
+}) {
+  const {height, fontScale} = useWindowDimensions();
+  const isIllustrated = height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
+
+  return (
+    <ScrollScreen>
+      <View style={styles.header}>
+        {isIllustrated && (
+          <View aria-hidden style={styles.illustration}>
+            {illustration}
+          </View>
+        )}
+        <AppText role="heading" variant="title" style={styles.centered}>
+          {title}
+        </AppText>
+        <AppText variant="secondary" color="secondary" style={styles.centered}>
+          {message}
+        </AppText>
+      </View>
+      <View style={styles.fields}>
+        {children}
+        <RequestBanner error={form.requestError} />
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label={submitLabel}
+          variant={submitVariant}
+          isBusy={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+        <View style={styles.footer}>{footer}</View>
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {gap: SPACING.sm, paddingHorizontal: SPACING.sm},
+  illustration: {alignItems: 'center', marginBottom: SPACING.md},
+  centered: {textAlign: 'center'},
+  fields: {gap: SPACING.lg},
+  actions: {gap: SPACING.xs},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+  },
+});
