@@ -1,14 +1,19 @@
-import {graphemeSegments} from 'unicode-segmenter/grapheme';
+import {splitGraphemes} from 'unicode-segmenter/grapheme';
 
 import {truncateText} from './graphemes';
-import {normalizeText, parseQuery, removeSpaces} from './search_text';
+import {
+  hasCjkText,
+  normalizeText,
+  parseQuery,
+  removeSpaces,
+} from './search_text';
 
 // A chunk ends at whitespace, so it normalises independently of the next one.
 const CHUNK_PATTERN = /[\s\S]{1,200}\S*/g;
 const MAX_EXCERPT_LENGTH = 160;
-// Short enough for full-width characters to leave the match on the first line.
-const MAX_PREFIX_GRAPHEME_COUNT = 10;
-const MAX_UNCUT_PREFIX_LENGTH = 16;
+// Keeps the match within the two lines of a row on a small phone.
+const MAX_PREFIX_LENGTH = 26;
+const MAX_CJK_PREFIX_LENGTH = 13;
 
 function getSpacelessLength(text) {
   return removeSpaces(normalizeText(text)).length;
@@ -26,12 +31,12 @@ function findSourceRange(text, spacelessIndex) {
     remainingLength -= chunkLength;
     start += chunk.length;
   }
-  for (const {segment} of graphemeSegments(text.slice(start))) {
-    remainingLength -= getSpacelessLength(segment);
+  for (const grapheme of splitGraphemes(text.slice(start))) {
+    remainingLength -= getSpacelessLength(grapheme);
     if (remainingLength < 0) {
-      return {start, end: start + segment.length};
+      return {start, end: start + grapheme.length};
     }
-    start += segment.length;
+    start += grapheme.length;
   }
   return {start, end: start};
 }
@@ -63,13 +68,14 @@ function joinLines(text) {
 
 function shortenPrefix(prefix) {
   const line = prefix.slice(prefix.lastIndexOf('\n') + 1).trimStart();
-  if (line.length <= MAX_UNCUT_PREFIX_LENGTH) {
+  const maxLength = hasCjkText(line)
+    ? MAX_CJK_PREFIX_LENGTH
+    : MAX_PREFIX_LENGTH;
+  const graphemes = [...splitGraphemes(line.slice(-MAX_EXCERPT_LENGTH))];
+  if (graphemes.length <= maxLength) {
     return line;
   }
-  const ending = [...graphemeSegments(line.slice(-MAX_EXCERPT_LENGTH))]
-    .slice(-MAX_PREFIX_GRAPHEME_COUNT)
-    .map(({segment}) => segment)
-    .join('');
+  const ending = graphemes.slice(-maxLength).join('');
   return `…${ending.slice(ending.indexOf(' ') + 1)}`;
 }
 

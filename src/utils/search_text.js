@@ -58,8 +58,8 @@ export function removeSpaces(normalizedText) {
   return normalizedText.replace(/ /g, '');
 }
 
-export function hasCjkText(normalizedText) {
-  return CJK_PATTERN.test(normalizedText);
+export function hasCjkText(text) {
+  return CJK_PATTERN.test(text);
 }
 
 /**

@@ -1,0 +1,40 @@
+import {useEffect} from 'react';
+import {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import {getRotationDegrees} from '../../utils/board_geometry';
+
+export const MOVE_TIMING = {duration: 360, easing: Easing.out(Easing.cubic)};
+
+function useTransitionValue(targetValue) {
+  const sharedValue = useSharedValue(targetValue);
+  useEffect(() => {
+    sharedValue.set(withTiming(targetValue, MOVE_TIMING));
+  }, [sharedValue, targetValue]);
+  return sharedValue;
+}
+
+/** Returns a card's animated style and the shared values that drive it. */
+export function useCardMotion(card, scale) {
+  const x = useTransitionValue(card.x);
+  const y = useTransitionValue(card.y);
+  const rotationDegrees = useTransitionValue(getRotationDegrees(card));
+  const zoom = useSharedValue(1);
+  const isDragging = useSharedValue(false);
+
+  const animatedStyle = useAnimatedStyle(() => ({
+    zIndex: isDragging.get() ? 1 : 0,
+    transform: [
+      {translateX: x.get() * scale},
+      {translateY: y.get() * scale},
+      {rotate: `${rotationDegrees.get()}deg`},
+      {scale: zoom.get()},
+    ],
+  }));
+
+  return {x, y, zoom, isDragging, animatedStyle};
+}

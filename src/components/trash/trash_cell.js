@@ -1,0 +1,61 @@
+import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {useColors} from '../../theme/colors';
+import {getNoteHeading} from '../../utils/note_records';
+import {getRemainingTrashDays, getTrashStartTime} from '../../utils/trash';
+import {NoteCell} from '../cells/note_cell';
+import {AppText} from '../controls/app_text';
+import {TrashButton} from './trash_button';
+import {useTrashActions} from './use_trash_actions';
+
+const EXPIRY_WARNING_DAYS = 3;
+
+export const TrashCell = memo(function TrashCell({note, now}) {
+  const colors = useColors();
+  const {restoreNote, purgeNote} = useTrashActions();
+  const {t} = useTranslation();
+  const remainingDays = getRemainingTrashDays(getTrashStartTime(note), now);
+
+  const footer = (
+    <View style={[styles.footer, {borderColor: colors.border}]}>
+      <TrashButton
+        icon={Undo2}
+        label={t('trash.restore')}
+        color="text"
+        onPress={() => restoreNote(note.id)}
+        style={styles.button}
+      />
+      <View style={[styles.separator, {backgroundColor: colors.border}]} />
+      <TrashButton
+        icon={Trash}
+        label={t('trash.deleteForever')}
+        color="danger"
+        onPress={() => purgeNote(note.id)}
+        style={styles.button}
+      />
+    </View>
+  );
+
+  return (
+    <NoteCell note={note} footer={footer}>
+      <AppText variant="bodyStrong" numberOfLines={2}>
+        {getNoteHeading(note) || t('common.untitled')}
+      </AppText>
+      <AppText
+        variant="secondary"
+        color={remainingDays <= EXPIRY_WARNING_DAYS ? 'danger' : 'secondary'}>
+        {t('trash.daysLeft', {count: remainingDays})}
+      </AppText>
+    </NoteCell>
+  );
+});
+
+const styles = StyleSheet.create({
+  footer: {flexDirection: 'row', borderTopWidth: 1},
+  button: {flex: 1},
+  separator: {width: 1},
+});
