@@ -3,8 +3,8 @@ import {truncateText} from './graphemes';
 // A lower bound of the width that text takes per UTF-16 code unit, reached by
 // long emoji sequences. Text beyond it cannot be visible, so it is not mounted.
 const MIN_CODE_UNIT_WIDTH_EM = 0.1;
-// Absorbs rounding when the height is an exact multiple of the line height.
-const LINE_COUNT_TOLERANCE = 0.01;
+// The bottom tenth of a line is blank, so it may extend past the text area.
+const LINE_COUNT_TOLERANCE = 0.1;
 
 function isBlankParagraph(block) {
   return (

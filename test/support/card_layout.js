@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {StyleSheet, Text} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 /** Reports a layout for every card block; `lineCounts` defaults to 1 each. */
 export function measureCardBlocks(lineCounts = []) {
@@ -7,7 +7,7 @@ export function measureCardBlocks(lineCounts = []) {
     includeHiddenElements: true,
   });
   const heights = blocks.map((block, index) => {
-    const {minHeight} = StyleSheet.flatten(block.findByType(Text).props.style);
+    const {minHeight} = StyleSheet.flatten(block.props.style);
     return minHeight * (lineCounts[index] ?? 1);
   });
   blocks.forEach((block, index) =>

@@ -54,38 +54,51 @@ export const CardBlock = memo(function CardBlock({
     fontFamily,
     fontSize,
     lineHeight: lineHeight - LINE_HEIGHT_EPSILON,
-    minHeight: lineHeight,
     color: isChecked ? colors.checkedTextColor : colors.textColor,
+    textAlign: isCheckBlock ? 'left' : textAlign,
+    includeFontPadding: false,
   };
+  const textProps = {
+    allowFontScaling: false,
+    textBreakStrategy: 'simple',
+    style: textStyle,
+  };
+  const runs = block.runs.map(renderRun);
+  const isTruncated = maxLineCount !== undefined;
 
   function handleLayout({nativeEvent}) {
     const lineCount = Math.round(nativeEvent.layout.height / lineHeight);
-    // The height of a hidden or truncated block says nothing about its text.
-    if (lineCount > 0 && lineCount !== maxLineCount) {
+    // A block on a hidden screen measures 0.
+    if (lineCount > 0) {
       onMeasure(index, lineCount);
     }
   }
 
+  // The measured text is never truncated, or its height would hide the overflow.
   return (
-    <View
-      testID="card-block"
-      onLayout={handleLayout}
-      {...(isCheckBlock && getCheckBlockProps(block))}>
+    <View {...(isCheckBlock && getCheckBlockProps(block))}>
       {isCheckBlock && (
         <CardCheckbox isChecked={isChecked} metrics={metrics} colors={colors} />
       )}
-      <Text
-        allowFontScaling={false}
-        numberOfLines={maxLineCount}
-        textBreakStrategy="simple"
+      <View
         style={[
-          styles.text,
-          textStyle,
-          isCheckBlock ? styles.checkText : {textAlign},
+          isCheckBlock && styles.checkText,
+          isTruncated && styles.clipped,
         ]}>
-        {block.runs.map(renderRun)}
-        {maxLineCount !== undefined && OVERFLOW_MARK}
-      </Text>
+        <View
+          testID="card-block"
+          aria-hidden={isTruncated}
+          onLayout={handleLayout}
+          style={[{minHeight: lineHeight}, isTruncated && styles.invisible]}>
+          <Text {...textProps}>{runs}</Text>
+        </View>
+        {isTruncated && (
+          <Text {...textProps} numberOfLines={maxLineCount}>
+            {runs}
+            {OVERFLOW_MARK}
+          </Text>
+        )}
+      </View>
     </View>
   );
 });
@@ -93,8 +106,9 @@ export const CardBlock = memo(function CardBlock({
 const styles = StyleSheet.create({
   // Widgets replace this rectangle on a toggle, so no glyph may extend past it.
   checkBlock: {flexDirection: 'row', overflow: 'hidden'},
-  text: {includeFontPadding: false},
   checkText: {flex: 1},
+  clipped: {overflow: 'hidden'},
+  invisible: {position: 'absolute', left: 0, right: 0, opacity: 0},
   bold: {fontWeight: 'bold'},
   italic: {fontStyle: 'italic'},
   underline: {textDecorationLine: 'underline'},

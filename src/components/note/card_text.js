@@ -74,22 +74,26 @@ export function CardText({note, content, hasPendingImages, onReady}) {
       </View>
       <View
         style={[
-          styles.blocks,
+          StyleSheet.absoluteFill,
           isCentered && styles.centered,
           !isMeasured && styles.clipped,
         ]}>
-        {blocks.map((block, index) => (
-          <CardBlock
-            key={index}
-            index={index}
-            block={block}
-            content={content}
-            maxLineCount={
-              index === truncatedIndex ? lineRanges[index].lineCount : undefined
-            }
-            onMeasure={recordLineCount}
-          />
-        ))}
+        <View style={styles.blocks}>
+          {blocks.map((block, index) => (
+            <CardBlock
+              key={index}
+              index={index}
+              block={block}
+              content={content}
+              maxLineCount={
+                index === truncatedIndex
+                  ? lineRanges[index].lineCount
+                  : undefined
+              }
+              onMeasure={recordLineCount}
+            />
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -98,7 +102,8 @@ export function CardText({note, content, hasPendingImages, onReady}) {
 const styles = StyleSheet.create({
   textArea: {position: 'absolute'},
   pattern: {position: 'absolute', left: 0},
-  blocks: {flex: 1},
+  // Absolute, because Yoga limits text in normal flow to its parent's height.
+  blocks: {position: 'absolute', left: 0, right: 0},
   centered: {justifyContent: 'center'},
   clipped: {overflow: 'hidden'},
 });

@@ -13,7 +13,7 @@ import {getPaperTheme} from './paper_themes';
 import {TrackedImage} from './parts/tracked_image';
 
 // A rule's position in its line: below the baseline and CJK glyphs in every font.
-const RULE_OFFSET_RATIO = 0.88;
+const RULE_OFFSET_RATIO = 0.9;
 // Whole pixels, so that every rule is equally thick.
 const RULE_WIDTH_POINTS = PixelRatio.roundToNearestPixel(0.7);
 const RULE_OPACITY = 0.2;
