@@ -7,6 +7,7 @@ export const WHITE = '#FFFFFF';
 export const BLACK = '#000000';
 export const GOLD = '#F0CB72';
 
+const CINNABAR_COLOR = '#BF2318';
 const DARK_NEUTRAL_COLOR = '#22201E';
 const LIGHT_NEUTRAL_COLOR = '#FFFBF2';
 const MAX_DARK_LUMINANCE = 0.2;
@@ -44,6 +45,11 @@ export function getNeutralColor(paperColor) {
   return darkContrast >= lightContrast
     ? DARK_NEUTRAL_COLOR
     : LIGHT_NEUTRAL_COLOR;
+}
+
+/** Returns gold for dark paper and cinnabar red for light paper. */
+export function getOrnamentColor(paperColor) {
+  return isDarkColor(paperColor) ? GOLD : CINNABAR_COLOR;
 }
 
 export function getTextColor(theme, paperColor) {

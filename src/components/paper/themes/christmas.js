@@ -9,7 +9,7 @@ import {
   HOUSE,
   TREES,
 } from '../../../../assets/papers/christmas';
-import {GOLD, WHITE} from '../../../utils/paper_colors';
+import {GOLD, isDarkColor, WHITE} from '../../../utils/paper_colors';
 import {
   createRandomPoints,
   isWithinInsets,
@@ -79,6 +79,7 @@ function createFrontDriftPath({width, height}) {
 }
 
 function Surface(paper) {
+  const vignetteOpacity = isDarkColor(paper.paperColor) ? 0.4 : 0.14;
   const radius = paper.hasOutline ? PANEL_RADIUS : FULL_BLEED_PANEL_RADIUS;
   const panelPath = createInsetRectPath(paper, PANEL_INSET, radius);
 
@@ -89,7 +90,7 @@ function Surface(paper) {
         <Vignette
           path={createInsetRectPath(paper, 0)}
           color={VIGNETTE_COLOR}
-          opacity={0.4}
+          opacity={vignetteOpacity}
         />
         <Path d={createSnowflakesPath(paper)} fill={WHITE} fillOpacity={0.75} />
         <Path d={createBackDriftPath(paper)} fill={BACK_DRIFT_COLOR} />

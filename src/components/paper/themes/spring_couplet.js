@@ -5,7 +5,7 @@ import {
   CORNER,
   MEDALLION,
 } from '../../../../assets/papers/spring_couplet';
-import {GOLD} from '../../../utils/paper_colors';
+import {getOrnamentColor, isDarkColor} from '../../../utils/paper_colors';
 import {
   createRandomPoints,
   isWithinInsets,
@@ -85,35 +85,42 @@ function createBorderPath({width, height}) {
 }
 
 function Surface(paper) {
+  const color = getOrnamentColor(paper.paperColor);
+  const vignetteOpacity = isDarkColor(paper.paperColor) ? 0.4 : 0.14;
   const ringPaths = getHoleCenters(paper).map(({x, y}) =>
     createCirclePath(x, y, RING_RADIUS),
   );
 
   return (
     <>
-      <Vignette path={paper.outlinePath} color={VIGNETTE_COLOR} opacity={0.4} />
+      <Vignette
+        path={paper.outlinePath}
+        color={VIGNETTE_COLOR}
+        opacity={vignetteOpacity}
+      />
       {Object.entries(createFleckPaths(paper)).map(([tone, path]) => (
         <Path
           key={tone}
           d={path}
-          fill={GOLD}
+          fill={color}
           fillOpacity={FLECK_OPACITIES[tone]}
         />
       ))}
-      <Stroke path={createBorderPath(paper)} color={GOLD} width={1.3} />
-      <Stroke path={ringPaths.join('')} color={GOLD} width={0.8} />
+      <Stroke path={createBorderPath(paper)} color={color} width={1.3} />
+      <Stroke path={ringPaths.join('')} color={color} width={0.8} />
     </>
   );
 }
 
-function getOrnaments({width, height}) {
+function getOrnaments({width, height, paperColor}) {
+  const tintColor = getOrnamentColor(paperColor);
   const bottom = height - CORNER_BOTTOM_INSET;
   return [
-    {image: CORNER, x: 0, y: 0},
-    {image: CORNER, x: width, y: 0, scaleX: -1},
-    {image: CORNER, x: 0, y: bottom, scaleY: -1},
-    {image: CORNER, x: width, y: bottom, scaleX: -1, scaleY: -1},
-    {image: CLOUDS, x: width / 2, y: 0},
+    {image: CORNER, x: 0, y: 0, tintColor},
+    {image: CORNER, x: width, y: 0, scaleX: -1, tintColor},
+    {image: CORNER, x: 0, y: bottom, scaleY: -1, tintColor},
+    {image: CORNER, x: width, y: bottom, scaleX: -1, scaleY: -1, tintColor},
+    {image: CLOUDS, x: width / 2, y: 0, tintColor},
     {image: MEDALLION, x: width / 2, y: 0},
   ];
 }

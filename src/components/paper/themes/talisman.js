@@ -1,7 +1,7 @@
 import {Path} from 'react-native-svg';
 
 import {CREST, FOOTER} from '../../../../assets/papers/talisman';
-import {GOLD, isDarkColor} from '../../../utils/paper_colors';
+import {getOrnamentColor} from '../../../utils/paper_colors';
 import {createSequence, divideLength} from '../../../utils/sequences';
 import {
   createCirclePath,
@@ -14,7 +14,6 @@ import {Vignette} from '../parts/vignette';
 const OUTLINE_SEED = 41;
 const BORDER_SEED = 42;
 const BORDER_AMPLITUDE = 0.35;
-const CINNABAR_COLOR = '#BF2318';
 const VIGNETTE_COLOR = '#C0660A';
 const COIL_INSET = 27;
 const COIL_TOP = 54;
@@ -26,10 +25,6 @@ const COIL_TAIL_LENGTH = 12;
 const POINTS_PER_TURN = 16;
 const DOT_Y = 51;
 const DOT_RADIUS = 1.7;
-
-function getLineColor(paperColor) {
-  return isDarkColor(paperColor) ? GOLD : CINNABAR_COLOR;
-}
 
 function createOutlinePath({width, height}) {
   const vertices = [
@@ -75,7 +70,7 @@ function createCoilPath(x, height, direction) {
 
 function Surface(paper) {
   const {width, height, paperColor, outlinePath} = paper;
-  const color = getLineColor(paperColor);
+  const color = getOrnamentColor(paperColor);
   const leftX = COIL_INSET;
   const rightX = width - COIL_INSET;
   const coilsPath =
@@ -96,7 +91,7 @@ function Surface(paper) {
 }
 
 function getOrnaments({width, height, paperColor}) {
-  const tintColor = getLineColor(paperColor);
+  const tintColor = getOrnamentColor(paperColor);
   return [
     {image: CREST, x: width / 2, y: 0, tintColor},
     {image: FOOTER, x: width / 2, y: height, tintColor},
