@@ -22,7 +22,6 @@ const SAMPLES = {
       '[ ] 수학 42쪽',
       '[ ] 저녁 산책',
     ],
-    textSize: 16,
   },
   receipt: {
     title: 'GROCERIES',
@@ -42,9 +41,9 @@ const SAMPLES = {
   hanji: {
     lines: ['천천히 가도', '괜찮아,', '멈추지만', '않는다면'],
     fontId: 'brush',
-    textSize: 20,
+    textSize: 21,
   },
-  scroll: {lines: ['行到水穷处', '坐看云起时'], fontId: 'brush', textSize: 21},
+  scroll: {lines: ['行到水穷处', '坐看云起时'], fontId: 'brush', textSize: 20},
   poster: {
     title: 'YARD SALE',
     lines: ['Sunday 9–2', '14 Elm Street'],
@@ -55,12 +54,11 @@ const SAMPLES = {
     title: '합격 기원',
     lines: ['만사형통'],
     fontId: 'brush',
-    textSize: 24,
+    textSize: 22,
   },
   saekdong: {
     title: '설날 준비',
     lines: ['[x] 기차표 예매', '[ ] 떡국 재료 사기', '[ ] 세뱃돈 봉투'],
-    textSize: 16,
   },
   newspaper: {
     title: 'BOOK CLUB',
