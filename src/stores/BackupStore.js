@@ -28,18 +28,23 @@ export const BackupStore = types
       return getRoot(self).notes.loadState === 'loaded' && !self.operation;
     },
   }))
+  .actions(self => ({
+    setProgress(progress) {
+      self.progress = progress;
+    },
+  }))
   .actions(self => {
     const {filePicker, sharing} = getEnv(self);
 
-    const forEachWithProgress = flow(function* (items, processItem) {
+    async function forEachWithProgress(items, processItem) {
       for (const [index, item] of items.entries()) {
         if (index > 0 && index % NOTES_PER_YIELD === 0) {
-          self.progress = index / items.length;
-          yield new Promise(resolve => setTimeout(resolve, 0));
+          self.setProgress(index / items.length);
+          await new Promise(resolve => setTimeout(resolve, 0));
         }
         processItem(item, index);
       }
-    });
+    }
 
     const runOperation = flow(function* (operation, task, failureStatus) {
       if (!self.isAvailable) {

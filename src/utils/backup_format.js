@@ -1,3 +1,4 @@
+/* global TextEncoder */
 import {noteSchema} from '@paperpin/protocol/note_schema';
 import {lightFormat} from 'date-fns/lightFormat';
 

@@ -1,7 +1,12 @@
 import {getPlainText, isTombstone} from '@paperpin/protocol/note_fields';
 import {MAX_COORDINATE} from '@paperpin/protocol/note_limits';
 
-import {BOARD_MARGIN, createCard, GRID_PITCH} from './board_geometry';
+import {
+  BOARD_MARGIN,
+  createCard,
+  GRID_GUTTER,
+  GRID_PITCH,
+} from './board_geometry';
 import {arrangeNotes} from './board_layout';
 import {createLocalRecord, deriveNoteId} from './note_records';
 
@@ -39,7 +44,10 @@ function getOccupiedGridHeight(notes) {
   const bottom = notes
     .map(createCard)
     .reduce((maximum, card) => Math.max(maximum, card.y + card.side), 0);
-  return Math.ceil((bottom - BOARD_MARGIN) / GRID_PITCH) * GRID_PITCH;
+  const rowCount = Math.ceil(
+    (bottom + GRID_GUTTER / 2 - BOARD_MARGIN) / GRID_PITCH,
+  );
+  return rowCount * GRID_PITCH;
 }
 
 /**
