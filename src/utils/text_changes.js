@@ -38,11 +38,3 @@ export function findBodyChange(previousBody, body) {
   );
   return {removed, inserted};
 }
-
-/** Returns the index that `offset` has after a change from `findChange`. */
-export function mapOffset(offset, {start, removed, inserted}) {
-  if (offset <= start) {
-    return offset;
-  }
-  return Math.max(start, offset - removed.length) + inserted.length;
-}

@@ -34,6 +34,10 @@ export const DraftModel = types
     // Increases when the title input must be reset to `draft.title`.
     titleRevision: 0,
     bodyInput: null,
+    // 'title', 'body' or null.
+    focusedField: null,
+    // The formats at the caret, as in the input's onChangeState event, or null.
+    formatState: null,
     autosaveTimer: createAutosaveTimer(() => self.saveDraft()),
   }))
   .views(self => ({
@@ -67,9 +71,23 @@ export const DraftModel = types
     }
 
     return {
-      /** `bodyInput` is `{readBody, writeBody, isComposing}` or null. */
+      /** `bodyInput` is a result of `createBodyInputController`, or null. */
       setBodyInput(bodyInput) {
         self.bodyInput = bodyInput;
+        self.focusedField = null;
+        self.formatState = null;
+      },
+
+      setFieldFocus(field, isFocused) {
+        if (isFocused) {
+          self.focusedField = field;
+        } else if (self.focusedField === field) {
+          self.focusedField = null;
+        }
+      },
+
+      setFormatState(formatState) {
+        self.formatState = formatState;
       },
 
       setTitle(text) {
