@@ -51,8 +51,11 @@ export function getCardContent(
     colors: getCardColors(theme, note.colorHex),
     paperScale: getPaperLayout(paperOptions).scale,
     verticalInset: top + bottom,
-    // Changes whenever lines may wrap differently.
-    measurementKey: JSON.stringify([
+    // Changes whenever lines may wrap differently or other images must load.
+    layoutKey: JSON.stringify([
+      note.themeId,
+      note.attachment,
+      note.paperPattern,
       textArea,
       metrics,
       excerpt.blocks.map(block => [block.type, block.runs]),

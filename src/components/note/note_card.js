@@ -45,7 +45,7 @@ export const NoteCard = memo(function NoteCard({
         height={height}
         isFullBleed={isFullBleed}>
         <CardText
-          key={content.measurementKey}
+          key={content.layoutKey}
           note={note}
           content={content}
           hasPendingImages={pendingImageCount > 0}
