@@ -31,7 +31,14 @@ const BOARD_CARDS = [
     colorHex: '#BDEBD5',
     attachment: 'tape',
   },
-  {idSuffix: '1600', themeId: 'talisman', cardSize: 'S', x: 262, y: 196},
+  {
+    idSuffix: '1600',
+    themeId: 'talisman',
+    textSize: 23,
+    cardSize: 'S',
+    x: 262,
+    y: 196,
+  },
   {idSuffix: '1661', themeId: 'hanji', x: 198, y: 458},
   {idSuffix: '1700', themeId: 'receipt', x: 20, y: 432, attachment: 'clip'},
   {

@@ -34,17 +34,26 @@ export function CardCheckbox({isChecked, metrics, colors}) {
     top: size * MARK_RATIOS.top,
     width: size * MARK_RATIOS.width,
     height: size * MARK_RATIOS.height,
-    borderLeftWidth: size * MARK_RATIOS.stroke,
-    borderBottomWidth: size * MARK_RATIOS.stroke,
-    borderColor: colors.paperColor,
+  };
+  const thickness = size * MARK_RATIOS.stroke;
+  const strokeStyle = {
+    minWidth: thickness,
+    minHeight: thickness,
+    borderRadius: thickness / 2,
+    backgroundColor: colors.paperColor,
   };
   return (
     <View style={[boundsStyle, {backgroundColor: colors.checkboxColor}]}>
-      <View style={[styles.mark, markStyle]} />
+      <View style={[styles.mark, markStyle]}>
+        <View style={[styles.shortStroke, strokeStyle]} />
+        <View style={[styles.longStroke, strokeStyle]} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   mark: {position: 'absolute', transform: [{rotate: '-48deg'}]},
+  shortStroke: {position: 'absolute', left: 0, top: 0, bottom: 0},
+  longStroke: {position: 'absolute', left: 0, right: 0, bottom: 0},
 });

@@ -16,12 +16,13 @@ import {TrackedImage} from './parts/tracked_image';
 const RULE_OFFSET_RATIO = 0.9;
 // Whole pixels, so that every rule is equally thick.
 const RULE_WIDTH_POINTS = PixelRatio.roundToNearestPixel(0.7);
-const RULE_OPACITY = 0.2;
+const RULE_OPACITY = 0.17;
 const THEME_RULE_OPACITY = 0.55;
 const DOT_OPACITY = 0.38;
 const DOTS_PER_IMAGE = 32;
 const MARGIN_LINE_COLOR = 'rgba(229, 102, 107, 0.85)';
 const MARGIN_LINE_GAP_UNITS = 1.7;
+const MARGIN_TO_TEXT_UNITS = 6.5;
 
 function getRuleColor(theme, paperColor) {
   if (theme.ruleColor && !isDarkColor(paperColor)) {
@@ -48,6 +49,14 @@ function renderColumns(offsets, backgroundColor) {
       style={[styles.column, {left, backgroundColor}]}
     />
   ));
+}
+
+function renderMarginLines(textX, scale) {
+  const x = Math.max(0, textX - MARGIN_TO_TEXT_UNITS * scale);
+  return renderColumns(
+    [x, x + MARGIN_LINE_GAP_UNITS * scale],
+    MARGIN_LINE_COLOR,
+  );
 }
 
 // Not resizeMode="repeat": its tile cannot be scaled to the line height, and
@@ -121,8 +130,7 @@ export const PaperPattern = memo(function PaperPattern({
         : renderRows(rowOffsets, ruleColor)}
       {pattern === 'grid' &&
         renderColumns(createRange(startX, endX, lineHeight), ruleColor)}
-      {hasMarginLines &&
-        renderColumns([0, MARGIN_LINE_GAP_UNITS * scale], MARGIN_LINE_COLOR)}
+      {hasMarginLines && renderMarginLines(leftOutset, scale)}
     </View>
   );
 });

@@ -23,6 +23,11 @@ export const CONTACT_SHADOW_LAYERS = [
   {width: 1.5, opacity: 0.15, offsetY: 0.75},
 ];
 
+// A matrix spares react-native-svg from parsing a string for every layer.
+function createOffsetMatrix(offsetY) {
+  return [1, 0, 0, 1, 0, offsetY];
+}
+
 /** Stacks translucent strokes, because phones draw SVG blurs differently. */
 export function Shadow({path, layers = DETAIL_SHADOW_LAYERS, scale = 1}) {
   return layers.map(({width, opacity, offsetY}) => (
@@ -32,7 +37,7 @@ export function Shadow({path, layers = DETAIL_SHADOW_LAYERS, scale = 1}) {
       color={SHADOW_COLOR}
       width={width * scale}
       opacity={opacity}
-      transform={`translate(0 ${offsetY * scale})`}
+      transform={createOffsetMatrix(offsetY * scale)}
     />
   ));
 }

@@ -75,6 +75,7 @@ export const CLASSIC_THEME = {
   premium: false,
   defaultColor: '#FFE678',
   textColor: '#3A2F12',
+  patternOutsets: {left: 14.5, right: 13.5},
   textureOpacities: {fine: 0.7},
   getInsets: () => ({top: 22, right: 16, bottom: 22, left: 17}),
   createOutlinePath,
