@@ -6,6 +6,7 @@ import sharp from 'sharp';
 
 const SOURCE_DIRECTORY = 'assets/icon';
 const IOS_APP_ASSETS = 'ios/Paperpin/Images.xcassets';
+const IOS_WIDGET_ASSETS = 'ios/PaperpinWidget/Images.xcassets';
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 
 const IOS_SCALES = [2, 3];
@@ -19,7 +20,10 @@ const NOTIFICATION_ICON_DP = 24;
 const ADAPTIVE_LAYER_DP = 108;
 const ADAPTIVE_FOREGROUND_DP = 64;
 const ADAPTIVE_MONOCHROME_DP = 48;
+const PLACEHOLDER_DP = 68;
+const WIDGET_PREVIEW_PX = 474;
 
+const PLACEHOLDER_KINDS = ['unavailable', 'locked', 'empty', 'deleted'];
 const CORNER_RADIUS_RATIO = 0.225;
 const FOREGROUND_STYLESHEET = '#background {display: none}';
 
@@ -43,6 +47,15 @@ function renderRoundedIcon(size) {
 
 function renderGlyph(size) {
   return renderSource('app_glyph', size);
+}
+
+function renderPlaceholder(kind, scale) {
+  const stylesheet = `g[class]:not(.${kind}) {display: none}`;
+  return renderSource(
+    'widget_placeholders',
+    PLACEHOLDER_DP * scale,
+    stylesheet,
+  );
 }
 
 function renderAdaptiveLayer(renderContent, contentDp, scale) {
@@ -100,8 +113,25 @@ async function exportAndroidIcons() {
   }
 }
 
+async function exportPlaceholder(kind) {
+  for (const scale of IOS_SCALES) {
+    await writeImages(`${IOS_WIDGET_ASSETS}/widget_${kind}.imageset`, {
+      [`image@${scale}x`]: renderPlaceholder(kind, scale),
+    });
+  }
+  for (const [density, scale] of Object.entries(ANDROID_SCALES)) {
+    await writeImages(`${ANDROID_RESOURCES}/drawable-${density}`, {
+      [`widget_${kind}`]: renderPlaceholder(kind, scale),
+    });
+  }
+}
+
 await writeImages(SOURCE_DIRECTORY, {
   app_icon: renderRoundedIcon(SETTINGS_ICON_PX),
 });
 await exportIosIcons();
 await exportAndroidIcons();
+await Promise.all(PLACEHOLDER_KINDS.map(exportPlaceholder));
+await writeImages(`${ANDROID_RESOURCES}/drawable-nodpi`, {
+  widget_preview: renderSource('widget_preview', WIDGET_PREVIEW_PX),
+});
