@@ -1,0 +1,10 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android 12 and later. Only the note store is included: no tokens, no widget files. -->
+<data-extraction-rules>
+  <cloud-backup>
+    <include domain="database" path="async-storage/databases/paperpin" />
+  </cloud-backup>
+  <device-transfer>
+    <include domain="database" path="async-storage/databases/paperpin" />
+  </device-transfer>
+</data-extraction-rules>

@@ -1,0 +1,15 @@
+<?xml version="1.0" encoding="utf-8"?>
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+  android:configure="app.paperpin.widget.WidgetConfigurationActivity"
+  android:description="@string/widget_description"
+  android:initialLayout="@layout/widget_placeholder"
+  android:minWidth="110dp"
+  android:minHeight="110dp"
+  android:previewImage="@drawable/widget_preview"
+  android:previewLayout="@layout/widget_preview"
+  android:resizeMode="horizontal|vertical"
+  android:targetCellWidth="2"
+  android:targetCellHeight="2"
+  android:updatePeriodMillis="0"
+  android:widgetCategory="home_screen"
+  android:widgetFeatures="reconfigurable" />
