@@ -69,7 +69,7 @@ function checkReferences() {
   });
 
   runCheck('Android: every class that XML names exists', () => {
-    const names = findCaptures(xmlFiles, /="(?:app\.paperpin)?(\.[\w.]+)"/g);
+    const names = findCaptures(xmlFiles, /"(?:app\.paperpin)?(\.[\w.]+)"/g);
     assertIncludesAll(
       kotlinFiles.flatMap(listClasses),
       names.map(name => PACKAGE_NAME + name),
