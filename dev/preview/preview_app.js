@@ -1,6 +1,7 @@
 import {getAppStore} from '../../src/components/app/app_store';
 import {PaperpinApp} from '../../src/PaperpinApp';
 import {addSampleNotes} from '../sample_notes';
+import {installEditorBehavior} from './editor_behavior';
 import {urlParameters} from './preview_device';
 import {createPreviewServices} from './services';
 import {installTouchBehavior} from './touch_behavior';
@@ -8,6 +9,7 @@ import {installTouchBehavior} from './touch_behavior';
 export async function loadPreviewApp() {
   document.body.classList.toggle('framed', urlParameters.has('framed'));
   installTouchBehavior();
+  installEditorBehavior();
   const services = createPreviewServices();
   const store = getAppStore(services);
   if (urlParameters.has('samples')) {
