@@ -14,7 +14,15 @@ const BACKDROP_OPACITY = 0.35;
  * The frame of every sheet. `children` scroll below the fixed `header`. Without
  * `height` the sheet is as tall as its content.
  */
-export function Sheet({title, header, height, isDimmed = true, children}) {
+export function Sheet({
+  title,
+  header,
+  height,
+  closeLabel,
+  isDimmed = true,
+  isDraggable = true,
+  children,
+}) {
   const colors = useColors();
   const closeSheet = useCloseSheet();
   const isMotionReduced = useReducedMotion();
@@ -22,7 +30,8 @@ export function Sheet({title, header, height, isDimmed = true, children}) {
 
   return (
     <ActionSheet
-      gestureEnabled
+      gestureEnabled={isDraggable}
+      headerAlwaysVisible
       disableElevation
       animated={!isMotionReduced}
       defaultOverlayOpacity={isDimmed ? BACKDROP_OPACITY : 1}
@@ -45,7 +54,7 @@ export function Sheet({title, header, height, isDimmed = true, children}) {
             onPress={closeSheet}
             style={({pressed}) => [styles.done, pressed && styles.pressed]}>
             <AppText variant="bodyStrong" color="accentText">
-              {t('common.done')}
+              {closeLabel ?? t('common.done')}
             </AppText>
           </Pressable>
         </View>
