@@ -102,13 +102,9 @@ export const BackupStore = types
 
     async function importEntries(entries) {
       const {notes} = getRoot(self);
-      if (entries.length > MAX_NOTE_COUNT) {
-        return {status: 'noteLimit'};
-      }
-      const records = await createImportedRecords(entries);
-      if (records.length > Math.max(0, MAX_NOTE_COUNT - notes.noteCount)) {
-        return {status: 'noteLimit'};
-      }
+      const newRecords = await createImportedRecords(entries);
+      const capacity = Math.max(0, MAX_NOTE_COUNT - notes.noteCount);
+      const records = newRecords.slice(0, capacity);
       const activeRecords = records.filter(note => note.deletedAt === null);
       const trashedRecords = records.filter(note => note.deletedAt !== null);
       const isSaved = await notes.putRecords([
@@ -119,7 +115,8 @@ export const BackupStore = types
         status: 'imported',
         activeCount: activeRecords.length,
         trashedCount: trashedRecords.length,
-        skippedCount: entries.length - records.length,
+        skippedCount: entries.length - newRecords.length,
+        overLimitCount: newRecords.length - records.length,
         isSaved,
       };
     }

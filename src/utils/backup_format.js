@@ -57,8 +57,8 @@ function parseJson(contents) {
   try {
     return JSON.parse(json);
   } catch {
-    const isTruncated = json === '' || json.includes(`"${FORMAT_NAME}"`);
-    throw new BackupError(isTruncated ? 'truncated' : 'foreign');
+    const isCorrupt = json === '' || json.includes(`"${FORMAT_NAME}"`);
+    throw new BackupError(isCorrupt ? 'corrupt' : 'foreign');
   }
 }
 
@@ -72,7 +72,7 @@ export function parseBackupEntries(contents) {
     throw new BackupError('newerFormat');
   }
   if (backup.formatVersion !== FORMAT_VERSION || !Array.isArray(backup.notes)) {
-    throw new BackupError('truncated');
+    throw new BackupError('corrupt');
   }
   return backup.notes;
 }

@@ -16,8 +16,14 @@ const FAN_HEIGHT_RATIO = 1.2;
 const SIDE_PAPERS = [
   {themeId: 'saekdong', scale: 0.7, x: -1.06, y: 0.3, rotationDegrees: -14},
   {themeId: 'blueprint', scale: 0.7, x: 1.06, y: 0.3, rotationDegrees: 14},
-  {themeId: 'couplet', scale: 0.8, x: -0.53, y: 0.14, rotationDegrees: -7},
-  {themeId: 'blossom', scale: 0.8, x: 0.53, y: 0.14, rotationDegrees: 7},
+  {
+    themeId: 'spring_couplet',
+    scale: 0.8,
+    x: -0.53,
+    y: 0.14,
+    rotationDegrees: -7,
+  },
+  {themeId: 'cherry_blossom', scale: 0.8, x: 0.53, y: 0.14, rotationDegrees: 7},
 ];
 
 function getPaperTransform({x, y, rotationDegrees}, paperSize) {

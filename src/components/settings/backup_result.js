@@ -15,10 +15,9 @@ const FAILURE_KEYS = {
   unreadable: 'backup.unreadable',
   tooLarge: 'backup.tooLarge',
   foreign: 'backup.foreign',
-  truncated: 'backup.truncated',
+  corrupt: 'backup.corrupt',
   newerFormat: 'backup.newerFormat',
   invalidNote: 'backup.invalidNote',
-  noteLimit: 'backup.noteLimit',
 };
 
 function describeExport({exportedCount, omittedCount}, t) {
@@ -31,14 +30,19 @@ function describeExport({exportedCount, omittedCount}, t) {
   };
 }
 
-function describeImport({activeCount, trashedCount, skippedCount, isSaved}, t) {
+function describeImport(result, t) {
+  const {activeCount, trashedCount, skippedCount, overLimitCount, isSaved} =
+    result;
+  const hasNewNotes = activeCount + trashedCount + overLimitCount > 0;
   return {
-    hasFailure: !isSaved,
+    hasFailure: overLimitCount > 0 || !isSaved,
     lines: [
-      activeCount + trashedCount === 0 && t('backup.nothingAdded'),
+      !hasNewNotes && t('backup.nothingAdded'),
       activeCount > 0 && t('backup.added', {count: activeCount}),
       trashedCount > 0 && t('backup.addedToTrash', {count: trashedCount}),
       skippedCount > 0 && t('backup.skipped', {count: skippedCount}),
+      overLimitCount > 0 &&
+        t('backup.overLimit', {count: overLimitCount, limit: MAX_NOTE_COUNT}),
       !isSaved && t('common.writeFailed'),
     ],
   };
@@ -54,7 +58,6 @@ function describeResult(result, t) {
   const message = t(FAILURE_KEYS[result.status], {
     noteNumber: result.noteNumber,
     maxMegabytes: MAX_BACKUP_MEGABYTES,
-    maxNoteCount: MAX_NOTE_COUNT,
   });
   return {hasFailure: true, lines: [message]};
 }
