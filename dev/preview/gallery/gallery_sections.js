@@ -1,14 +1,16 @@
 import {PAPER_PATTERNS} from '@paperpin/protocol/note_fields';
+import {MAX_TEXT_SIZE, MIN_TEXT_SIZE} from '@paperpin/protocol/note_limits';
 
 import {PAPER_THEMES} from '../../../src/components/paper/paper_themes';
 import {NOTE_FONTS} from '../../../src/theme/fonts';
 import {NOTE_COLORS} from '../../../src/theme/note_colors';
+import {createRange} from '../../../src/utils/sequences';
 import {buildNote} from '../../../test/fakes/note_builders';
 import {getSampleFields} from '../../sample_note_fields';
 
 const SQUARE = {width: 176, height: 176};
 const ATTACHMENTS = ['tape', 'pin', 'clip'];
-const TEXT_SIZES = [12, 17, 24, 32];
+const TEXT_SIZES = createRange(MIN_TEXT_SIZE, MAX_TEXT_SIZE + 1, 1);
 const FONT_SAMPLE_TEXTS = [
   'Pick up the bike on Friday',
   '금요일에 자전거 찾기',
@@ -69,14 +71,7 @@ export const GALLERY_SECTIONS = {
   sizes: {
     cardProps: SQUARE,
     notes: buildFontSamples(
-      textSize => ({
-        textSize,
-        title: 'Weekend',
-        lines: [
-          '[ ] Water the fern',
-          'Ask Maya about the blue teapot from the shop on Mill Lane',
-        ],
-      }),
+      textSize => ({textSize, title: 'Shop', lines: ['[ ] Tea', 'Rice']}),
       TEXT_SIZES,
     ),
   },

@@ -19,6 +19,7 @@ const DETAIL_SHADOW_LAYERS = [
   {width: 7.8, opacity: 0.025, offsetY: 3.6},
 ];
 
+// For a frame that has no room for more SVG elements.
 export const CONTACT_SHADOW_LAYERS = [
   {width: 1.5, opacity: 0.15, offsetY: 0.75},
 ];
