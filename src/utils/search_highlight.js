@@ -8,8 +8,9 @@ import {
   removeSpaces,
 } from './search_text';
 
-// A chunk ends at whitespace, so it normalises independently of the next one.
-const CHUNK_PATTERN = /[\s\S]{1,200}\S*/g;
+// A chunk ends before whitespace or an ideograph, so it normalises independently
+// of the next one.
+const CHUNK_PATTERN = /[\s\S]{1,200}[^\s\u4E00-\u9FFF]*/g;
 const MAX_EXCERPT_LENGTH = 160;
 // Keeps the match within the two lines of a row on a small phone.
 const MAX_PREFIX_LENGTH = 26;
