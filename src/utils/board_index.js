@@ -93,6 +93,10 @@ export function findCard(boardIndex, noteId) {
   return boardIndex.cards.find(card => card.note.id === noteId);
 }
 
+export function findTopCard(boardIndex) {
+  return boardIndex.cards.reduce((top, card) => (card.y < top.y ? card : top));
+}
+
 /**
  * Returns the cards between `top` and `bottom`, back to front. `draggedCard` is
  * included wherever it is, because unmounting it would cancel its gesture.

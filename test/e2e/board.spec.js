@@ -60,6 +60,14 @@ test('a new note is scrolled into view', async ({page}) => {
   await expect(getCard(page, 'Dentist')).toBeInViewport({ratio: 1});
 });
 
+test('a Board with blank space above its cards shows the top one', async ({
+  page,
+}) => {
+  await openBoard(page, [buildNote({title: 'Dentist', x: -900, y: 6000})]);
+
+  await expect(getCard(page, 'Dentist')).toBeInViewport({ratio: 0.9});
+});
+
 test.describe('with 2,000 arranged notes', () => {
   test('at most 40 cards are mounted', async ({page}) => {
     await openBoard(page, buildArrangedNotes(2000, {cardSize: 'S'}));

@@ -3,7 +3,11 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {createBoardIndex, findVisibleCards} from '../../utils/board_index';
+import {
+  createBoardIndex,
+  findTopCard,
+  findVisibleCards,
+} from '../../utils/board_index';
 import {getBoardMetrics, getRevealOffset} from '../../utils/board_metrics';
 import {useOpenNote} from '../hooks/use_open_note';
 import {BoardCard} from './board_card';
@@ -45,10 +49,20 @@ export function BoardCanvas({ref, notes}) {
     });
   }
 
+  function revealCard(card) {
+    scrollToOffset(getRevealOffset(card, viewport.scrollOffset.get(), metrics));
+  }
+
+  // A Board whose cards are all below the viewport would look empty.
+  function handleContentSizeChange() {
+    const topCard = findTopCard(boardIndex);
+    if (topCard.y * metrics.scale > viewport.scrollOffset.get() + height) {
+      revealCard(topCard);
+    }
+  }
+
   useImperativeHandle(ref, () => ({scrollToOffset}));
-  useRevealNewNote(boardIndex, card =>
-    scrollToOffset(getRevealOffset(card, viewport.scrollOffset.get(), metrics)),
-  );
+  useRevealNewNote(boardIndex, revealCard);
 
   const contentSize = {
     width: metrics.contentWidth,
@@ -60,6 +74,7 @@ export function BoardCanvas({ref, notes}) {
       testID="board"
       alwaysBounceVertical={false}
       onLayout={handleLayout}
+      onContentSizeChange={handleContentSizeChange}
       onScroll={handleScroll}
       style={styles.scrollView}>
       <View collapsable={false} style={[styles.content, contentSize]}>

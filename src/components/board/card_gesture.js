@@ -34,7 +34,9 @@ function createMoveGesture(motion, drag, sharedMetrics) {
     .manualActivation(true)
     .onTouchesDown(event => {
       'worklet';
-      recordOrigin(event.changedTouches[0]);
+      if (!isDragging.get()) {
+        recordOrigin(event.changedTouches[0]);
+      }
     })
     .onTouchesMove((event, stateManager) => {
       'worklet';

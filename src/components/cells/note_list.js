@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {Keyboard, StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {SIZES, SPACING} from '../../theme/metrics';
@@ -23,7 +23,7 @@ export function NoteList({notes, caption, ...listProps}) {
       data={notes}
       keyExtractor={getNoteId}
       maintainVisibleContentPosition={UNANCHORED_POSITION}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <AppText
