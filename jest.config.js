@@ -24,6 +24,8 @@ function createAppProject(platform, testMatch) {
       `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
     ],
     setupFiles: ['<rootDir>/test/support/jest_setup.js'],
+    // mobx-state-tree settles a flow through queueMicrotask.
+    fakeTimers: {doNotFake: ['queueMicrotask', 'nextTick']},
     testMatch,
     testPathIgnorePatterns: ['<rootDir>/test/server/'],
   };
