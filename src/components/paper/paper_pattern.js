@@ -21,7 +21,7 @@ const THEME_RULE_OPACITY = 0.55;
 const DOT_OPACITY = 0.38;
 const DOTS_PER_IMAGE = 32;
 const MARGIN_LINE_COLOR = 'rgba(229, 102, 107, 0.85)';
-const MARGIN_LINE_GAP_UNITS = 1.7;
+const MARGIN_LINE_GAP_UNITS = 2;
 const MARGIN_TO_TEXT_UNITS = 6.5;
 
 function getRuleColor(theme, paperColor) {

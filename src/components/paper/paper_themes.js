@@ -19,7 +19,7 @@ const THEME_DEFAULTS = {
   seasonal: false,
   textAlign: 'left',
   defaultPattern: 'plain',
-  patternOutsets: {left: 4, right: 3},
+  patternOutsets: {left: 5, right: 3},
   getBaseImages: () => [],
   getOrnaments: () => [],
 };

@@ -76,7 +76,7 @@ function Surface({outlinePath, hasOutline}) {
     <>
       <Vignette path={outlinePath} color={VIGNETTE_COLOR} opacity={0.16} />
       {hasOutline && (
-        <Stroke path={outlinePath} color={WHITE} width={4} opacity={0.35} />
+        <Stroke path={outlinePath} color={WHITE} width={4} opacity={0.42} />
       )}
     </>
   );
