@@ -1,0 +1,38 @@
+import {noteIdSchema} from '@paperpin/protocol/note_schema';
+
+import {
+  deriveNoteId,
+  getNoteHeading,
+  isNoteEmpty,
+} from '../../src/utils/note_records';
+
+it.each([
+  [{title: '', plainText: ''}, true],
+  [{title: ' ', plainText: '\n\u3000'}, true],
+  [{title: 'A', plainText: ''}, false],
+  [{title: '', plainText: 'a'}, false],
+])('isNoteEmpty(%j) is %s', (note, expected) => {
+  expect(isNoteEmpty(note)).toBe(expected);
+});
+
+it.each([
+  [{title: 'Groceries', plainText: 'milk'}, 'Groceries'],
+  [{title: ' ', plainText: '\n  milk \neggs'}, 'milk'],
+  [{title: '', plainText: ''}, ''],
+])('the heading of %j is %j', (note, expected) => {
+  expect(getNoteHeading(note)).toBe(expected);
+});
+
+describe('deriveNoteId', () => {
+  it('returns an id that is stable across releases', () => {
+    expect(deriveNoteId('a', '우유')).toBe(
+      '36646131-6130-5165-b566-366436323264',
+    );
+  });
+
+  it('accepts a lone surrogate', () => {
+    const {success} = noteIdSchema.safeParse(deriveNoteId('a', '\ud83d'));
+
+    expect(success).toBe(true);
+  });
+});
