@@ -5,11 +5,22 @@ import {useColors} from '../../theme/colors';
 import {RADIUS, SIZES, SPACING} from '../../theme/metrics';
 import {AppText} from '../controls/app_text';
 
-export function CellGroup({title, footer, isInSheet = false, children}) {
+export function CellGroup({
+  title,
+  footer,
+  isInSheet = false,
+  hasIcons = true,
+  children,
+}) {
   const colors = useColors();
   const groupStyle = isInSheet
     ? {backgroundColor: colors.fill, borderColor: colors.fill}
     : {backgroundColor: colors.surface, borderColor: colors.border};
+  const separatorStyle = [
+    styles.separator,
+    hasIcons && styles.iconInset,
+    {backgroundColor: colors.border},
+  ];
 
   return (
     <View style={styles.section}>
@@ -25,11 +36,7 @@ export function CellGroup({title, footer, isInSheet = false, children}) {
       <View style={[styles.group, groupStyle]}>
         {Children.toArray(children).map((cell, index) => (
           <Fragment key={cell.key}>
-            {index > 0 && (
-              <View
-                style={[styles.separator, {backgroundColor: colors.border}]}
-              />
-            )}
+            {index > 0 && <View style={separatorStyle} />}
             {cell}
           </Fragment>
         ))}
@@ -47,5 +54,6 @@ const styles = StyleSheet.create({
   section: {gap: SPACING.sm},
   caption: {paddingHorizontal: SPACING.lg},
   group: {borderRadius: RADIUS.control, borderWidth: 1, overflow: 'hidden'},
-  separator: {height: 1, marginLeft: SPACING.lg + SIZES.icon + SPACING.md},
+  separator: {height: 1, marginLeft: SPACING.lg},
+  iconInset: {marginLeft: SPACING.lg + SIZES.icon + SPACING.md},
 });
