@@ -7,7 +7,7 @@ import {ScrollScreen} from '../controls/scroll_screen';
 import {RequestBanner} from './request_banner';
 
 // In a shorter window the illustration would push the button off the screen.
-const MIN_ILLUSTRATED_HEIGHT = 740;
+const MIN_ILLUSTRATED_HEIGHT = 660;
 
 /** The layout of an account screen. `children` are the fields of `form`. */
 export function AccountForm({
@@ -57,7 +57,7 @@ export function AccountForm({
 
 const styles = StyleSheet.create({
   header: {gap: SPACING.sm, paddingHorizontal: SPACING.sm},
-  illustration: {alignItems: 'center', marginBottom: SPACING.md},
+  illustration: {alignItems: 'center', paddingTop: SPACING.sm},
   centered: {textAlign: 'center'},
   fields: {gap: SPACING.lg},
   actions: {gap: SPACING.xs},

@@ -18,6 +18,8 @@ export function CodeField({form, nextFieldName}) {
       hint={t('account.codeHint', {minutes: RESET_CODE_LIFETIME_MINUTES})}
       getErrorMessage={getCodeMessage}
       keyboardType="number-pad"
+      // The iOS number pad has no return key, so it gets a toolbar button.
+      inputAccessoryViewButtonLabel={t('account.next')}
       autoComplete="one-time-code"
       style={styles.input}
     />

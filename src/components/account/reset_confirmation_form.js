@@ -2,10 +2,10 @@ import {resetConfirmationSchema} from '@paperpin/protocol/auth_schema';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {PaperStack} from '../board/paper_stack';
 import {useServices} from '../hooks/use_services';
 import {useStore} from '../hooks/use_store';
 import {AccountForm} from './account_form';
-import {AccountIllustration} from './account_illustration';
 import {CodeField} from './code_field';
 import {FooterButton} from './footer_button';
 import {PasswordField} from './password_field';
@@ -43,8 +43,8 @@ export function ResetConfirmationForm({email, onChangeEmail}) {
     <AccountForm
       form={form}
       illustration={
-        <AccountIllustration
-          variant="resetConfirmation"
+        <PaperStack
+          themeIds={['classic', 'airmail', 'cherry_blossom']}
           text={t('account.codeNote')}
         />
       }

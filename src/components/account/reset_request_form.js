@@ -1,9 +1,9 @@
 import {resetRequestSchema} from '@paperpin/protocol/auth_schema';
 import {useTranslation} from 'react-i18next';
 
+import {PaperStack} from '../board/paper_stack';
 import {useStore} from '../hooks/use_store';
 import {AccountForm} from './account_form';
-import {AccountIllustration} from './account_illustration';
 import {EmailField} from './email_field';
 import {FooterButton} from './footer_button';
 import {useAccountForm} from './use_account_form';
@@ -23,8 +23,8 @@ export function ResetRequestForm({email, onContinue}) {
     <AccountForm
       form={form}
       illustration={
-        <AccountIllustration
-          variant="resetRequest"
+        <PaperStack
+          themeIds={['notebook', 'kraft', 'blueprint']}
           text={t('account.resetNote')}
         />
       }

@@ -5,11 +5,11 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
 import {AccountForm} from '../../components/account/account_form';
-import {AccountIllustration} from '../../components/account/account_illustration';
 import {FooterButton} from '../../components/account/footer_button';
 import {PasswordField} from '../../components/account/password_field';
 import {useAccountForm} from '../../components/account/use_account_form';
 import {useReturnToSettings} from '../../components/account/use_return_to_settings';
+import {PaperStack} from '../../components/board/paper_stack';
 import {useServices} from '../../components/hooks/use_services';
 import {useStore} from '../../components/hooks/use_store';
 
@@ -42,8 +42,9 @@ export const DeleteAccountScreen = observer(function DeleteAccountScreen({
     <AccountForm
       form={form}
       illustration={
-        <AccountIllustration
-          variant="deletion"
+        <PaperStack
+          themeIds={['receipt', 'hanji', 'kraft']}
+          attachment="tape"
           text={t('account.deleteNote')}
         />
       }

@@ -4,12 +4,12 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {AccountForm} from '../../components/account/account_form';
-import {AccountIllustration} from '../../components/account/account_illustration';
 import {EmailField} from '../../components/account/email_field';
 import {FooterButton} from '../../components/account/footer_button';
 import {PasswordField} from '../../components/account/password_field';
 import {useAccountForm} from '../../components/account/use_account_form';
 import {useReturnToSettings} from '../../components/account/use_return_to_settings';
+import {PaperStack} from '../../components/board/paper_stack';
 import {useStore} from '../../components/hooks/use_store';
 
 export const SignInScreen = observer(function SignInScreen({
@@ -42,7 +42,11 @@ export const SignInScreen = observer(function SignInScreen({
     <AccountForm
       form={form}
       illustration={
-        <AccountIllustration variant="signIn" text={t('account.signInNote')} />
+        <PaperStack
+          themeIds={['airmail', 'classic', 'cherry_blossom']}
+          attachment="pin"
+          text={t('account.signInNote')}
+        />
       }
       title={t('account.signInTitle')}
       message={

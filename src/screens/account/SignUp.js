@@ -2,12 +2,12 @@ import {signUpSchema} from '@paperpin/protocol/auth_schema';
 import {useTranslation} from 'react-i18next';
 
 import {AccountForm} from '../../components/account/account_form';
-import {AccountIllustration} from '../../components/account/account_illustration';
 import {EmailField} from '../../components/account/email_field';
 import {FooterButton} from '../../components/account/footer_button';
 import {PasswordField} from '../../components/account/password_field';
 import {useAccountForm} from '../../components/account/use_account_form';
 import {useReturnToSettings} from '../../components/account/use_return_to_settings';
+import {PaperStack} from '../../components/board/paper_stack';
 import {useStore} from '../../components/hooks/use_store';
 
 export function SignUpScreen({navigation, route}) {
@@ -29,7 +29,10 @@ export function SignUpScreen({navigation, route}) {
     <AccountForm
       form={form}
       illustration={
-        <AccountIllustration variant="signUp" text={t('account.signUpNote')} />
+        <PaperStack
+          themeIds={['saekdong', 'cherry_blossom', 'classic']}
+          text={t('account.signUpNote')}
+        />
       }
       title={t('account.signUpTitle')}
       message={t('account.signUpMessage')}
