@@ -1,3 +1,6 @@
+import {MINUTE_MS} from '../durations.js';
+
+const ROTATION_TIMEOUT_MS = 30 * MINUTE_MS;
 const ACCOUNT_COLUMNS = `user_id AS "userId", email,
   password_hash AS "passwordHash", sync_epoch AS "syncEpoch",
   sync_version AS "syncVersion"`;
@@ -41,9 +44,10 @@ export function createAccountQueries({runQuery, runTransaction}) {
 
     /** Resolves to the number of accounts. */
     async rotateSyncEpochs() {
-      const {rowCount} = await runQuery(
-        'UPDATE accounts SET sync_epoch = gen_random_uuid()',
-      );
+      const {rowCount} = await runQuery({
+        text: 'UPDATE accounts SET sync_epoch = gen_random_uuid()',
+        query_timeout: ROTATION_TIMEOUT_MS,
+      });
       return rowCount;
     },
 
