@@ -1,5 +1,5 @@
 import {createSyncApi} from '../../../src/api/SyncApi';
-import {spawnServerScript, startServerProcess} from '../support/server_process';
+import {spawnScript, startServerProcess} from '../support/server_process';
 import {startSmtpListener} from '../support/smtp_listener';
 import {createTestDatabase} from '../support/test_database';
 import {createCredentials} from '../support/test_server';
@@ -80,8 +80,9 @@ it('rotates the syncEpoch of every account on command', async () => {
     Promise.all(sessions.map(({token}) => syncApi.fetchNotes(token, 0)));
   const pagesBefore = await fetchPages();
 
-  await spawnServerScript('rotate_sync_epochs.js', {DATABASE_URL: database.url})
-    .completion;
+  await spawnScript('server/src/rotate_sync_epochs.js', {
+    DATABASE_URL: database.url,
+  }).completion;
 
   const pages = [...pagesBefore, ...(await fetchPages())];
   expect(new Set(pages.map(page => page.syncEpoch)).size).toBe(4);

@@ -1,9 +1,10 @@
 import {createSyncApi} from '../../../src/api/SyncApi';
-import {startBlockedUpload, waitUntil} from '../support/blocked_upload';
-import {spawnServerScript, startServerProcess} from '../support/server_process';
+import {startBlockedUpload} from '../support/blocked_upload';
+import {spawnScript, startServerProcess} from '../support/server_process';
 import {startDatabaseProxy} from '../support/tcp_proxy';
 import {setUpTestServer} from '../support/test_api';
 import {createCredentials} from '../support/test_server';
+import {waitUntil} from '../support/wait_until';
 import {buildWireNote} from '../support/wire_notes';
 
 const server = setUpTestServer();
@@ -11,7 +12,7 @@ const server = setUpTestServer();
 it('names the missing settings in one line', async () => {
   const settings = {...server.settings, DATABASE_URL: '', MAIL_FROM: ''};
 
-  expect(await spawnServerScript('main.js', settings).completion).toEqual({
+  expect(await spawnScript('server/src/main.js', settings).completion).toEqual({
     exitCode: 1,
     output: 'DATABASE_URL is not set; MAIL_FROM is not set\n',
   });

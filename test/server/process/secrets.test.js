@@ -1,8 +1,8 @@
 import {createSyncApi} from '../../../src/api/SyncApi';
-import {waitUntil} from '../support/blocked_upload';
 import {setUpTestServer} from '../support/test_api';
 import {queryDatabase} from '../support/test_database';
 import {createCredentials} from '../support/test_server';
+import {waitUntil} from '../support/wait_until';
 import {buildWireNote} from '../support/wire_notes';
 
 const server = setUpTestServer();

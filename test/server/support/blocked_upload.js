@@ -1,16 +1,7 @@
-import {setTimeout} from 'node:timers/promises';
-
 import {Client} from 'pg';
 
+import {waitUntil} from './wait_until';
 import {buildWireNote} from './wire_notes';
-
-const POLL_INTERVAL_MS = 20;
-
-export async function waitUntil(predicate) {
-  while (!(await predicate())) {
-    await setTimeout(POLL_INTERVAL_MS);
-  }
-}
 
 /**
  * Starts an upload and resolves once it waits for the account's row lock.

@@ -2,14 +2,14 @@ const {spawn} = require('node:child_process');
 const {once} = require('node:events');
 const path = require('node:path');
 
-const SOURCE_DIRECTORY = path.resolve(__dirname, '../../../server/src');
+const PROJECT_DIRECTORY = path.resolve(__dirname, '../../..');
 const LISTENING_PATTERN = /Server listening at (http:[^"]+)"/;
 
-/** Runs `fileName` of server/src with `settings` added to the environment. */
-function spawnServerScript(fileName, settings) {
+/** Runs `scriptPath` with `settings` added to the environment. */
+function spawnScript(scriptPath, settings) {
   const child = spawn(
     process.execPath,
-    [path.join(SOURCE_DIRECTORY, fileName)],
+    [path.join(PROJECT_DIRECTORY, scriptPath)],
     {
       env: {...process.env, ...settings},
     },
@@ -43,7 +43,7 @@ function waitForUrl({child, getOutput, completion}) {
 
 /** Starts the release entry point on loopback. `stop` resolves on its exit. */
 async function startServerProcess(settings) {
-  const script = spawnServerScript('main.js', {
+  const script = spawnScript('server/src/main.js', {
     HOST: '127.0.0.1',
     PORT: 0,
     MAIL_FROM: 'Paperpin <no-reply@example.com>',
@@ -62,4 +62,4 @@ async function startServerProcess(settings) {
   };
 }
 
-module.exports = {spawnServerScript, startServerProcess};
+module.exports = {spawnScript, startServerProcess};
