@@ -104,7 +104,7 @@ function parseLine(line) {
 
 /** Returns the text and style of the sample on `themeId`. */
 export function getSampleFields(themeId, overrides) {
-  const {lines, ...fields} = {...SAMPLES[themeId], ...overrides};
+  const {lines = [], ...fields} = {...SAMPLES[themeId], ...overrides};
   return {
     themeId,
     colorHex: getPaperTheme(themeId).defaultColor,

@@ -14,7 +14,7 @@ for (const sectionName of SECTION_NAMES) {
 
     const screenshot = await page.getByRole('main').screenshot();
 
-    // Paper grain makes a PNG ten times as large.
+    // Paper grain makes a PNG several times as large.
     await sharp(screenshot)
       .webp({quality: 88, smartSubsample: true})
       .toFile(`docs/images/papers-${sectionName}.webp`);

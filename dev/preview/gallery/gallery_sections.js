@@ -45,7 +45,7 @@ export const GALLERY_SECTIONS = {
     notes: buildThemeSamples(),
   },
   widgets: {
-    cardProps: {width: 170, height: 170, isFullBleed: true},
+    cardProps: {width: 170, height: 170, textScale: 0.9, isFullBleed: true},
     notes: buildThemeSamples(),
   },
   colors: {
