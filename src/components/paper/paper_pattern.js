@@ -14,8 +14,8 @@ import {TrackedImage} from './parts/tracked_image';
 
 // A rule's position in its line: below the baseline and CJK glyphs in every font.
 const RULE_OFFSET_RATIO = 0.9;
-// Whole pixels, so that every rule is equally thick.
-const RULE_WIDTH_POINTS = PixelRatio.roundToNearestPixel(0.7);
+// Half a point, rounded up to pixels so that every rule is equally thick.
+const RULE_WIDTH_POINTS = Math.ceil(PixelRatio.get() / 2) / PixelRatio.get();
 const RULE_OPACITY = 0.17;
 const THEME_RULE_OPACITY = 0.55;
 const DOT_OPACITY = 0.38;
