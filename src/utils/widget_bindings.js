@@ -9,3 +9,14 @@ export function getActiveWidgetIds(widgetIds, activeBindingIds) {
   const otherIds = widgetIds.filter(id => !activeBindingIds.includes(id));
   return [...selectedIds, ...otherIds].slice(0, FREE_WIDGET_COUNT);
 }
+
+/**
+ * Returns `activeBindingIds` with `widgetId` first, in place of the active
+ * widget that was selected longest ago.
+ */
+export function selectActiveWidget(widgetIds, activeBindingIds, widgetId) {
+  const rankedIds = new Set([widgetId, ...activeBindingIds, ...widgetIds]);
+  return [...rankedIds]
+    .filter(id => widgetIds.includes(id))
+    .slice(0, FREE_WIDGET_COUNT);
+}

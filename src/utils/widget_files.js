@@ -1,5 +1,5 @@
 // Paths and formats of the shared widget directory; see docs/widgets.md.
-const WIDGET_FORMAT_VERSION = 1;
+export const WIDGET_FORMAT_VERSION = 1;
 
 export const MANIFEST_PATH = 'widget_manifest.json';
 export const BINDINGS_PATH = 'bindings.json';
@@ -17,10 +17,6 @@ export function getImagePath(fileName) {
 
 export function getTogglePath(fileName) {
   return `${TOGGLES_DIRECTORY}/${fileName}`;
-}
-
-export function serializeWidgetFile(fields) {
-  return JSON.stringify({formatVersion: WIDGET_FORMAT_VERSION, ...fields});
 }
 
 /** Returns null when `json` is absent, malformed or of another formatVersion. */

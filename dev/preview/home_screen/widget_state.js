@@ -1,5 +1,3 @@
-import {getBlockText} from '@paperpin/protocol/note_fields';
-
 import {createNoteUrl} from '../../../src/utils/deep_links';
 import {getActiveWidgetIds} from '../../../src/utils/widget_bindings';
 import {
@@ -10,6 +8,7 @@ import {
   MANIFEST_PATH,
   parseWidgetFile,
 } from '../../../src/utils/widget_files';
+import {applyWidgetToggle} from '../../../src/utils/widget_toggles';
 
 const PREMIUM_URL = 'app://premium';
 const WIDGETS_URL = 'app://widgets';
@@ -33,24 +32,12 @@ function isWidgetActive(files, manifest, widgetId) {
   return manifest.premium || activeIds.includes(widgetId);
 }
 
-function applyToggle(note, {blockIndex, blockText, checked}) {
-  const {blocks} = note.body;
-  const [nearestIndex] = [...blocks.keys()]
-    .filter(index => blocks[index].type === 'check')
-    .filter(index => getBlockText(blocks[index]) === blockText)
-    .sort((a, b) => Math.abs(a - blockIndex) - Math.abs(b - blockIndex));
-  const toggledBlocks = blocks.map((block, index) =>
-    index === nearestIndex ? {...block, checked} : block,
-  );
-  return {...note, body: {blocks: toggledBlocks}};
-}
-
 function applyPendingToggles(files, noteFile) {
   return getToggleNames(files)
     .filter(name => !noteFile.appliedToggleNames.includes(name))
     .map(name => parseWidgetFile(files[getTogglePath(name)]))
     .filter(toggle => toggle?.noteId === noteFile.id)
-    .reduce(applyToggle, noteFile);
+    .reduce(applyWidgetToggle, noteFile);
 }
 
 function findNearestImage(files, images, {width, height}) {

@@ -1,0 +1,109 @@
+import {getEnv, getRoot} from 'mobx-state-tree';
+
+import {WIDGET_SIZES} from '../../utils/widget_sizes';
+import {WidgetBindingsModel} from './WidgetBindingsModel';
+
+function createTarget(note, {width, height}) {
+  return {note, width: Math.round(width), height: Math.round(height)};
+}
+
+/**
+ * Derives which notes the shared directory holds and which images it needs.
+ * A target is one needed image, `{note, width, height}`.
+ */
+export const PublishedNotesModel = WidgetBindingsModel.named(
+  'PublishedNotesModel',
+)
+  .volatile(() => ({
+    newestNotes: [],
+    // The binding that Android's configuration screen is about to create.
+    pendingBinding: null,
+  }))
+  .views(self => {
+    const {widgetStorage} = getEnv(self);
+
+    function getActiveNote(noteId) {
+      const note = getRoot(self).notes.getNote(noteId);
+      return note?.deletedAt === null ? note : undefined;
+    }
+
+    function getAllBindings() {
+      return [self.pendingBinding, ...self.bindings].filter(Boolean);
+    }
+
+    /** Returns the ids of the notes that are chosen for or bound to a widget. */
+    function getSelectedNoteIds() {
+      const selections = [...self.noteChoices, ...getAllBindings()];
+      return [...new Set(selections.map(({noteId}) => noteId))].filter(Boolean);
+    }
+
+    function getSelectedNotes() {
+      return getSelectedNoteIds().map(getActiveNote).filter(Boolean);
+    }
+
+    function createStandardTargets(note) {
+      return WIDGET_SIZES.map(size =>
+        createTarget(note, self.getDimensions(size)),
+      );
+    }
+
+    return {
+      getActiveNote,
+
+      getDimensions(size) {
+        const binding = self.bindings.find(each => each.size === size);
+        return binding ?? widgetStorage.defaultDimensions[size];
+      },
+
+      /** Every active note: the one last chosen, then the newest first. */
+      get selectableNotes() {
+        const chosenNote = getActiveNote(self.noteChoices[0]?.noteId);
+        const otherNotes = getRoot(self)
+          .notes.activeNotes.filter(note => note !== chosenNote)
+          .sort((a, b) => b.updatedAt - a.updatedAt);
+        return chosenNote ? [chosenNote, ...otherNotes] : otherNotes;
+      },
+
+      get publishedNotes() {
+        return [...new Set([...getSelectedNotes(), ...self.newestNotes])];
+      },
+
+      get deletedNoteIds() {
+        const {notes} = getRoot(self);
+        // An id without a record may belong to an unreadable one.
+        const isKnown = id =>
+          notes.getRecord(id) || notes.unreadableCount === 0;
+        return getSelectedNoteIds().filter(
+          id => !getActiveNote(id) && isKnown(id),
+        );
+      },
+
+      get boundTargets() {
+        // A launcher can pin the note last chosen after the app has resumed.
+        const expectedBindings = self.noteChoices
+          .slice(0, 1)
+          .map(({noteId, size}) => ({...self.getDimensions(size), noteId}));
+        return [...getAllBindings(), ...expectedBindings]
+          .map(binding => createTarget(getActiveNote(binding.noteId), binding))
+          .filter(target => target.note);
+      },
+
+      get selectedTargets() {
+        const standardTargets = getSelectedNotes().flatMap(
+          createStandardTargets,
+        );
+        return [...self.boundTargets, ...standardTargets];
+      },
+
+      /** Only a system picker can bind a note while the app is not running. */
+      get publishedTargets() {
+        const pickerNotes = widgetStorage.hasSystemPicker
+          ? self.newestNotes
+          : [];
+        return [
+          ...self.selectedTargets,
+          ...pickerNotes.flatMap(createStandardTargets),
+        ];
+      },
+    };
+  });

@@ -1,0 +1,125 @@
+import {addDisposer, getEnv, isAlive} from 'mobx-state-tree';
+
+import {SECOND_MS} from '../../utils/durations';
+import {getNotePath, MANIFEST_PATH} from '../../utils/widget_files';
+import {
+  createImageEntry,
+  getAppearanceHash,
+  getImageNames,
+} from '../../utils/widget_images';
+import {createManifest, createNoteFile} from './snapshot_contents';
+import {createSnapshotDirectory} from './snapshot_directory';
+import {createTaskQueue} from './task_queue';
+
+const PUBLISH_RETRY_DELAY_MS = 5 * SECOND_MS;
+
+/** Keeps the manifest, note files and images equal to the state of `root`. */
+export function createSnapshotPublisher(root, onPublished) {
+  const {widgetStorage, getPaperTheme} = getEnv(root);
+  const directory = createSnapshotDirectory(widgetStorage);
+  const enqueueTask = createTaskQueue();
+  // Records are immutable, so an autosave hashes only the note that changed.
+  const hashesByNote = new WeakMap();
+  let isDirectoryLoaded = false;
+  let retryTimer = null;
+  addDisposer(root, () => clearTimeout(retryTimer));
+
+  function getHash(note) {
+    const {language} = root.settings;
+    if (hashesByNote.get(note)?.language !== language) {
+      hashesByNote.set(note, {
+        language,
+        hash: getAppearanceHash(note, language),
+      });
+    }
+    return hashesByNote.get(note).hash;
+  }
+
+  function getCurrentImages(note) {
+    return directory
+      .getImages(note.id)
+      .filter(image => image.uncheckedName.startsWith(getHash(note)));
+  }
+
+  function createCurrentNoteFile(note, addedImages = []) {
+    const images = [...getCurrentImages(note), ...addedImages];
+    return createNoteFile(note, getPaperTheme(note.themeId), images);
+  }
+
+  async function writeSnapshots() {
+    if (!isDirectoryLoaded) {
+      await directory.loadFiles();
+      isDirectoryLoaded = true;
+    }
+    if (!isAlive(root)) {
+      return;
+    }
+    const manifest = createManifest(root);
+    const noteFiles = [
+      ...root.widgets.deletedNoteIds.map(id => ({id, deleted: true})),
+      ...root.widgets.publishedNotes.map(note => createCurrentNoteFile(note)),
+    ];
+    for (const noteFile of noteFiles) {
+      await directory.writeFile(getNotePath(noteFile.id), noteFile);
+    }
+    await directory.writeFile(MANIFEST_PATH, manifest);
+    await directory.reloadChangedWidgets();
+    await directory.removeUnusedFiles(noteFiles.map(({id}) => id));
+  }
+
+  /** Resolves to whether the files are current. A failure is retried. */
+  async function publishSnapshots() {
+    const isPublished = await enqueueTask(writeSnapshots).then(
+      () => true,
+      () => false,
+    );
+    clearTimeout(retryTimer);
+    if (!isAlive(root)) {
+      return false;
+    }
+    if (isPublished) {
+      onPublished();
+    } else {
+      retryTimer = setTimeout(publishSnapshots, PUBLISH_RETRY_DELAY_MS);
+    }
+    return isPublished;
+  }
+
+  async function writeCapture(target, {uris, blockRects}) {
+    const note = root.widgets.publishedNotes.find(
+      ({id}) => id === target.note.id,
+    );
+    // The note may have been edited or deleted during the capture.
+    if (!note || getHash(note) !== target.hash) {
+      return;
+    }
+    const image = createImageEntry(target, blockRects);
+    const noteFile = createCurrentNoteFile(note, [image]);
+    for (const [index, name] of getImageNames(image).entries()) {
+      await directory.copyImage(uris[index], name);
+    }
+    await directory.writeFile(getNotePath(note.id), noteFile);
+    await directory.reloadChangedWidgets();
+  }
+
+  /** Returns the `{note, width, height}` without an image, each with its hash. */
+  function selectMissingTargets(targets) {
+    const hasImage = ({note, width, height}) =>
+      getCurrentImages(note).some(
+        image => image.width === width && image.height === height,
+      );
+    return targets
+      .filter(target => !hasImage(target))
+      .map(target => ({...target, hash: getHash(target.note)}));
+  }
+
+  return {
+    publishSnapshots,
+    publishCapture: (target, capture) =>
+      enqueueTask(() => writeCapture(target, capture)),
+    selectMissingTargets,
+    invalidateDirectory() {
+      isDirectoryLoaded = false;
+    },
+  };
+}

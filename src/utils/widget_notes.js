@@ -1,0 +1,58 @@
+import {WIDGET_SIZES} from './widget_sizes';
+
+const NEWEST_NOTE_COUNT = 50;
+
+/** Returns the last updated of `notes`, newest first, in linear time. */
+export function selectNewestNotes(notes) {
+  const newestNotes = [];
+  for (const note of notes) {
+    const oldestNote = newestNotes[NEWEST_NOTE_COUNT - 1];
+    if (!oldestNote || note.updatedAt > oldestNote.updatedAt) {
+      const index = newestNotes.findIndex(
+        ({updatedAt}) => updatedAt < note.updatedAt,
+      );
+      newestNotes.splice(index === -1 ? newestNotes.length : index, 0, note);
+      newestNotes.splice(NEWEST_NOTE_COUNT);
+    }
+  }
+  return newestNotes;
+}
+
+/**
+ * Returns `newestNotes` after `changedRecords` were stored. `getActiveNotes` is
+ * called only when one of them may have to be replaced by an older note.
+ */
+export function updateNewestNotes(newestNotes, changedRecords, getActiveNotes) {
+  const notesById = new Map(newestNotes.map(note => [note.id, note]));
+  for (const record of changedRecords) {
+    const listedNote = notesById.get(record.id);
+    const isActive = record.deletedAt === null;
+    if (listedNote && (!isActive || record.updatedAt < listedNote.updatedAt)) {
+      return selectNewestNotes(getActiveNotes());
+    }
+    if (isActive) {
+      notesById.set(record.id, record);
+    }
+  }
+  return selectNewestNotes(notesById.values());
+}
+
+/**
+ * Returns `choices` with `choice`, a `{noteId, size}`, first. Each size keeps
+ * its previous choice, which applies again if this note moves to another size.
+ */
+export function addNoteChoice(choices, choice) {
+  const otherChoices = choices.filter(({noteId}) => noteId !== choice.noteId);
+  const latestChoices = otherChoices.filter(
+    other => other === otherChoices.find(({size}) => size === other.size),
+  );
+  return [choice, ...latestChoices];
+}
+
+export function getChosenNoteIds(choices) {
+  const entries = WIDGET_SIZES.map(size => [
+    size,
+    choices.find(choice => choice.size === size)?.noteId ?? null,
+  ]);
+  return Object.fromEntries(entries);
+}
