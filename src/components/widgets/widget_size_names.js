@@ -1,0 +1,5 @@
+export const WIDGET_SIZE_NAME_KEYS = {
+  small: 'widgets.small',
+  medium: 'widgets.medium',
+  large: 'widgets.large',
+};
