@@ -52,17 +52,26 @@ function reconcileLocalPurge({base, local, remote, now}) {
   return {record: rebaseRecord(local, remote), recoveredNote};
 }
 
+function reconcileNotes({base, local, remote, now}) {
+  const {note, conflictingNote} = mergeNotes({base, local, remote});
+  const record = rebaseRecord(stampDeletion(note, local, now), remote);
+  // Text that the account already holds needs no consent.
+  const hasLocalEdit = getEditedFields(remote, note).length > 0;
+  const uploadConsent = hasLocalEdit ? local.uploadConsent : undefined;
+  return {record: {...record, uploadConsent}, conflictingNote};
+}
+
 /**
  * Decides what this device keeps when `remote` arrives from the server. `local`
  * is the record with the same id, if any. Returns the `record` to store and,
  * when it lacks text that must survive, a `conflictingNote` or `recoveredNote`.
  */
 export function reconcileRecords({local, remote, isOwnUpload, now}) {
+  if (local && isOwnUpload) {
+    return {record: rebaseRecord(local, remote)};
+  }
   if (!local?.dirty) {
     return {record: adoptRemote(local, remote, now)};
-  }
-  if (isOwnUpload) {
-    return {record: rebaseRecord(local, remote)};
   }
   const base = getMergeBase(local);
   if (isTombstone(remote)) {
@@ -71,7 +80,5 @@ export function reconcileRecords({local, remote, isOwnUpload, now}) {
   if (isTombstone(local)) {
     return reconcileLocalPurge({base, local, remote, now});
   }
-  const {note, conflictingNote} = mergeNotes({base, local, remote});
-  const record = rebaseRecord(stampDeletion(note, local, now), remote);
-  return {record, conflictingNote};
+  return reconcileNotes({base, local, remote, now});
 }

@@ -39,7 +39,7 @@ export function rebaseRecord(record, synced) {
     syncVersion: synced.syncVersion,
   };
   return isEqual(pickPortableFields(rebasedRecord), base)
-    ? {...rebasedRecord, dirty: false, uploadConsent: undefined}
+    ? {...rebasedRecord, dirty: false}
     : {...rebasedRecord, dirty: true, base};
 }
 
