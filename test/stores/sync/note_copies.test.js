@@ -1,0 +1,56 @@
+import {saveConflictedCopy} from '../../../src/stores/sync/note_copies';
+import {createTestStore} from '../../support/create_test_store';
+import {buildShoppingNote} from '../../support/sync_devices';
+
+describe('saveConflictedCopy', () => {
+  const note = buildShoppingNote();
+  let store;
+
+  beforeEach(async () => {
+    ({store} = await createTestStore({notes: [note]}));
+  });
+
+  it.each([
+    ['a title', 'Shop', 'Shop (conflicted copy)'],
+    ['no title', '', 'Conflicted copy'],
+    [
+      'template syntax',
+      '{{title}} $t(sync.title) $&',
+      '{{title}} $t(sync.title) $& (conflicted copy)',
+    ],
+    ['the longest title', 'a'.repeat(100), 'a'.repeat(100)],
+  ])('titles the copy of a note with %s', (_, title, expected) => {
+    expect(saveConflictedCopy(store, {...note, title}).title).toBe(expected);
+  });
+
+  it('translates the title', async () => {
+    await store.settings.updateSettings({selectedLanguage: 'ko'});
+
+    expect(saveConflictedCopy(store, note).title).toBe('Shop (충돌 사본)');
+  });
+
+  it('puts the copy of a trashed version in a free Board slot', () => {
+    const copy = saveConflictedCopy(store, {...note, deletedAt: 1});
+
+    expect(copy).toMatchObject({x: 201, y: 16, deletedAt: null});
+  });
+
+  it('adds no duplicate for the same text', () => {
+    saveConflictedCopy(store, note);
+    saveConflictedCopy(store, note);
+
+    expect(store.notes.noteCount).toBe(2);
+  });
+
+  it('adds another copy when the first was purged', () => {
+    store.notes.purgeNotes([saveConflictedCopy(store, note).id]);
+
+    expect(saveConflictedCopy(store, note).plainText).toBe('milk\neggs');
+  });
+
+  it('keeps the copy of a local-only note on the device', () => {
+    store.notes.updateLocalFields(note.id, {uploadConsent: 'denied'});
+
+    expect(saveConflictedCopy(store, note).uploadConsent).toBe('denied');
+  });
+});
