@@ -10,6 +10,10 @@ const entriesByNote = new WeakMap();
 const textsByNoteList = new WeakMap();
 
 function createEntry(note) {
+  // Decided here, so that a scan reads only the cached text.
+  if (note.deletedAt) {
+    return {text: '', spacelessText: ''};
+  }
   // No term contains a line feed, so none matches across title and body.
   const text = [note.title, note.plainText].map(normalizeText).join('\n');
   return {text, spacelessText: hasCjkText(text) ? removeSpaces(text) : ''};
@@ -48,7 +52,5 @@ export function searchNotes(notes, query) {
   prepareSearch(notes, Infinity);
   const {texts, spacelessTexts} = textsByNoteList.get(notes);
   const searchedTexts = isSpaceless ? spacelessTexts : texts;
-  return notes.filter(
-    (note, index) => searchedTexts[index].includes(term) && !note.deletedAt,
-  );
+  return notes.filter((note, index) => searchedTexts[index].includes(term));
 }
