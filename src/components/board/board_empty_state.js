@@ -16,7 +16,6 @@ export function BoardEmptyState() {
         <PaperStack
           themeIds={['airmail', 'classic', 'cherry_blossom']}
           text={t('board.greeting')}
-          attachment="pin"
         />
       }
       title={t('board.emptyTitle')}

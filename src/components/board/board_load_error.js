@@ -26,7 +26,7 @@ export function BoardLoadError({loadError, onRetry}) {
   return (
     <EmptyState
       illustration={
-        <PaperStack themeIds={['kraft', 'classic', 'notebook']} icon={icon} />
+        <PaperStack themeIds={['notebook', 'classic', 'kraft']} icon={icon} />
       }
       title={t(titleKey)}
       message={t(messageKey)}>

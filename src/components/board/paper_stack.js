@@ -1,75 +1,76 @@
 import {StyleSheet, View} from 'react-native';
 
-import {useColors} from '../../theme/colors';
-import {SHADOWS, SIZES} from '../../theme/metrics';
 import {Icon} from '../controls/icon';
 import {PaperSample} from '../note/paper_sample';
 
-const FRONT_SIZE = 146;
-const SIDE_SIZE = 122;
-const BADGE_ICON_SIZE = 26;
+const DEFAULT_SIZE = 146;
+// Multiples of the front paper's size.
+const STACK_WIDTH_RATIO = 1.86;
+const STACK_HEIGHT_RATIO = 1.12;
+const SIDE_PAPER_RATIO = 0.83;
+const ICON_RATIO = 0.38;
 
 /**
  * The illustration of an empty state. `themeIds` are the left, front and right
- * papers; `text` and `attachment` belong to the front one.
+ * papers. The front one has `size` and shows `text` or `icon`.
  */
-export function PaperStack({themeIds, text, attachment, icon}) {
-  const colors = useColors();
+export function PaperStack({themeIds, size = DEFAULT_SIZE, text, icon}) {
   const [leftThemeId, frontThemeId, rightThemeId] = themeIds;
+  const stackSize = {
+    width: size * STACK_WIDTH_RATIO,
+    height: size * STACK_HEIGHT_RATIO,
+  };
 
   return (
-    <View style={styles.stack}>
+    <View style={[styles.stack, stackSize]}>
       <View style={styles.left}>
-        <PaperSample themeId={leftThemeId} size={SIDE_SIZE} />
+        <PaperSample themeId={leftThemeId} size={size * SIDE_PAPER_RATIO} />
       </View>
       <View style={styles.right}>
-        <PaperSample themeId={rightThemeId} size={SIDE_SIZE} />
+        <PaperSample themeId={rightThemeId} size={size * SIDE_PAPER_RATIO} />
       </View>
       <View style={styles.front}>
         <PaperSample
           themeId={frontThemeId}
-          size={FRONT_SIZE}
+          size={size}
           text={text}
-          attachment={attachment}
+          attachment="pin"
         />
+        {icon && (
+          <View style={styles.icon}>
+            <Icon
+              icon={icon}
+              color="onAccent"
+              size={size * ICON_RATIO}
+              strokeWidth={1.2}
+            />
+          </View>
+        )}
       </View>
-      {icon && (
-        <View style={[styles.badge, {backgroundColor: colors.accent}]}>
-          <Icon
-            icon={icon}
-            color="onAccent"
-            size={BADGE_ICON_SIZE}
-            strokeWidth={1.8}
-          />
-        </View>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: {width: 274, height: 172, alignItems: 'center'},
+  stack: {alignItems: 'center'},
   left: {
     position: 'absolute',
-    top: 30,
+    top: '18%',
     left: 0,
     transform: [{rotate: '-12deg'}],
   },
   right: {
     position: 'absolute',
-    top: 26,
+    top: '16%',
     right: 0,
     transform: [{rotate: '11deg'}],
   },
   front: {transform: [{rotate: '-2deg'}]},
-  badge: {
+  icon: {
     position: 'absolute',
-    bottom: 0,
-    width: SIZES.row,
-    height: SIZES.row,
+    inset: 0,
+    paddingTop: '8%',
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: SIZES.row / 2,
-    boxShadow: SHADOWS.low,
   },
 });

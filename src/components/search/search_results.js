@@ -12,6 +12,8 @@ import {SearchResultCell} from './search_result_cell';
 import {useSearchResults} from './use_search_results';
 
 const THEME_IDS = ['newspaper', 'classic', 'hanji'];
+// Leaves the title above the keyboard on a small phone.
+const PAPER_SIZE = 104;
 
 export const SearchResults = observer(function SearchResults({query}) {
   const {t} = useTranslation();
@@ -25,7 +27,9 @@ export const SearchResults = observer(function SearchResults({query}) {
   if (query.trim() === '') {
     return (
       <EmptyState
-        illustration={<PaperStack themeIds={THEME_IDS} icon={Search} />}
+        illustration={
+          <PaperStack themeIds={THEME_IDS} size={PAPER_SIZE} icon={Search} />
+        }
         title={t('search.promptTitle')}
         message={t('search.promptMessage')}
       />
@@ -37,7 +41,9 @@ export const SearchResults = observer(function SearchResults({query}) {
   if (results.length === 0) {
     return (
       <EmptyState
-        illustration={<PaperStack themeIds={THEME_IDS} icon={SearchX} />}
+        illustration={
+          <PaperStack themeIds={THEME_IDS} size={PAPER_SIZE} icon={SearchX} />
+        }
         title={t('search.noResultsTitle')}
         message={t('search.noResultsMessage')}
       />
