@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {HOUR_MS} from '../../src/utils/durations';
 import {buildChecklist, buildNote} from '../fakes/note_builders';
 import {
   getCardLabels,
@@ -36,6 +37,14 @@ describe('with a screen reader', () => {
     await renderApp({notes: [buildNote({title: 'Shop', body})]});
 
     expect(getCardLabels()).toEqual(['Shop. Milk, ticked. Eggs, not ticked']);
+  });
+
+  it('labels a card that has a reminder', async () => {
+    const {store} = await renderApp({notes: [NOTE]});
+
+    await act(() => store.reminders.setReminder(NOTE.id, Date.now() + HOUR_MS));
+
+    expect(getCardLabels()).toEqual(['Dentist. Reminder set']);
   });
 
   it('opens a card in the Editor', async () => {

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {getObserverTree} from 'mobx';
 
 import {createFakeStorage} from '../fakes/fake_storage';
 import {buildNote} from '../fakes/note_builders';
@@ -128,6 +129,7 @@ describe('while another screen covers the Board', () => {
     const {store} = await renderApp({notes: [NOTE]});
     await pressButton('Trash');
     await act(async () => store.notes.updateNote(NOTE.id, {title: 'Doctor'}));
+    return store;
   }
 
   it('does not render note changes', async () => {
@@ -136,6 +138,14 @@ describe('while another screen covers the Board', () => {
     expect(
       screen.getByTestId('board-card', {includeHiddenElements: true}),
     ).toHaveProp('aria-label', 'Dentist');
+  });
+
+  it('does not recompute the note list', async () => {
+    const store = await editCoveredNote();
+
+    expect(
+      getObserverTree(store.notes, 'activeNotes').observers,
+    ).toBeUndefined();
   });
 
   it('shows note changes on return', async () => {
