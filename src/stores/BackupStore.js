@@ -19,7 +19,7 @@ const NOTES_PER_YIELD = 200;
 export const BackupStore = types
   .model('BackupStore', {
     operation: types.maybeNull(types.enumeration(['export', 'import'])),
-    // From 0 to 1; null until an operation proves long enough to show it.
+    // From 0 to 1 while many notes are being processed, otherwise null.
     progress: types.maybeNull(types.number),
   })
   .views(self => ({
@@ -44,6 +44,7 @@ export const BackupStore = types
         }
         processItem(item, index);
       }
+      self.setProgress(null);
     }
 
     const runOperation = flow(function* (operation, task, failureStatus) {
