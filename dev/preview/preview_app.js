@@ -2,6 +2,7 @@ import {getAppStore} from '../../src/components/app/app_store';
 import {PaperpinApp} from '../../src/PaperpinApp';
 import {addSampleNotes} from '../sample_notes';
 import {installEditorBehavior} from './editor_behavior';
+import {installWidgetConfiguration} from './home_screen/widget_configuration';
 import {urlParameters} from './preview_device';
 import {createPreviewServices} from './services';
 import {installTouchBehavior} from './touch_behavior';
@@ -11,6 +12,7 @@ export async function loadPreviewApp() {
   installTouchBehavior();
   installEditorBehavior();
   const services = createPreviewServices();
+  installWidgetConfiguration(services);
   const store = getAppStore(services);
   if (urlParameters.has('samples')) {
     await addSampleNotes(store);
