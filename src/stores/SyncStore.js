@@ -144,6 +144,13 @@ export const SyncStore = UploadQueueModel.named('SyncStore')
         return scheduler.requestRun();
       },
 
+      /** For leaving the foreground, where timers no longer fire. */
+      async flushUploads() {
+        if (isUploadDue()) {
+          await scheduler.requestRun();
+        }
+      },
+
       resolveUploadConsent(isAllowed) {
         self.applyUploadConsent(isAllowed);
         return scheduler.requestRun();

@@ -10,7 +10,7 @@ import {Button} from '../controls/button';
 import {useStore} from '../hooks/use_store';
 
 /** Not a dialog: dismissing one by accident would count as an answer. */
-export const SyncConsentCard = observer(function SyncConsentCard({style}) {
+export const SyncConsentCard = observer(function SyncConsentCard() {
   const {t} = useTranslation();
   const colors = useColors();
   const {account, sync} = useStore();
@@ -19,7 +19,7 @@ export const SyncConsentCard = observer(function SyncConsentCard({style}) {
   return (
     <View
       aria-live="polite"
-      style={[styles.card, {backgroundColor: colors.accentTint}, style]}>
+      style={[styles.card, {backgroundColor: colors.accentTint}]}>
       <AppText role="heading" variant="bodyStrong">
         {t('sync.consentTitle', {count})}
       </AppText>
@@ -43,6 +43,8 @@ export const SyncConsentCard = observer(function SyncConsentCard({style}) {
 const styles = StyleSheet.create({
   card: {
     gap: SPACING.xs,
+    margin: SPACING.sm,
+    marginTop: 0,
     padding: SPACING.lg,
     paddingBottom: SPACING.xs,
     borderRadius: RADIUS.control,

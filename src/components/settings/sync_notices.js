@@ -50,13 +50,16 @@ export const SyncNotices = observer(function SyncNotices() {
           style={styles.notice}
         />
       )}
-      {sync.isAwaitingUploadConsent && (
-        <SyncConsentCard style={styles.notice} />
-      )}
+      {sync.isAwaitingUploadConsent && <SyncConsentCard />}
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  notice: {marginHorizontal: SPACING.sm, marginBottom: SPACING.sm},
+  notice: {
+    marginHorizontal: SPACING.sm,
+    marginBottom: SPACING.sm,
+    // Aligns the icon with the icons of the cells.
+    paddingHorizontal: SPACING.sm,
+  },
 });

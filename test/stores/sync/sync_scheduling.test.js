@@ -40,6 +40,14 @@ describe('a run', () => {
     expect(getRequestNames(device)).toEqual(expected);
   });
 
+  it('starts at once when uploads are flushed', async () => {
+    appendBlock(device, 'tea');
+
+    await device.store.sync.flushUploads();
+
+    expect(getRequestNames(device)).toEqual(['fetchNotes', 'uploadNotes']);
+  });
+
   it('does not overlap another', async () => {
     runBeforeNextReply(device, 'fetchNotes', () => new Promise(() => {}));
     device.store.sync.syncNotes();
