@@ -87,6 +87,7 @@ export const RootStore = types
           await self.editor.flushDraft();
           await Promise.all([
             self.notes.flushWrites(),
+            self.reminders.flushReminders(),
             self.widgets.flushSnapshots(),
           ]);
         });
