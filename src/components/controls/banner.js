@@ -1,4 +1,5 @@
-import {Pressable, StyleSheet, View} from 'react-native';
+import {useEffect} from 'react';
+import {AccessibilityInfo, Pressable, StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../theme/colors';
 import {OPACITY, RADIUS, SIZES, SPACING} from '../../theme/metrics';
@@ -21,10 +22,13 @@ export function Banner({
   const colors = useColors();
   const {background, color, role} = TONES[tone];
 
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <View
       role={role}
-      aria-live="polite"
       style={[styles.banner, {backgroundColor: colors[background]}, style]}>
       <Icon icon={icon} color={color} />
       <AppText variant="secondary" color={color} style={styles.message}>
