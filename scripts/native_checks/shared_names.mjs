@@ -111,7 +111,10 @@ export function checkSharedNames() {
     );
     for (const filePath of BACKUP_RULE_PATHS) {
       assertSameItems(
-        findCaptures([filePath], /async-storage\/databases\/(\w+)/g),
+        findCaptures(
+          [filePath],
+          /(?:async-storage\/databases\/|dbName: ")(\w+)/g,
+        ),
         storeNames,
       );
     }
