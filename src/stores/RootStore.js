@@ -89,6 +89,7 @@ export const RootStore = types
             self.notes.flushWrites(),
             self.reminders.flushReminders(),
             self.widgets.flushSnapshots(),
+            self.sync.flushUploads(),
           ]);
         });
       }),
