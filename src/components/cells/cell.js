@@ -40,7 +40,7 @@ export function Cell({
       ]}
       {...pressableProps}>
       {icon && <Icon icon={icon} color={color} />}
-      <View style={styles.labels}>
+      <View style={value ? styles.labelsBesideValue : styles.labels}>
         <AppText color={color}>{label}</AppText>
         {Boolean(detail) && (
           <AppText variant="footnote" color="secondary">
@@ -90,8 +90,11 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   labels: {flex: 1},
+  // The value truncates before the label wraps.
+  labelsBesideValue: {maxWidth: '55%'},
   accessories: {
-    maxWidth: '58%',
+    flexShrink: 1,
+    marginLeft: 'auto',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
