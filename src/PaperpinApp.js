@@ -1,30 +1,21 @@
-import {NavigationContainer} from '@react-navigation/native';
-import {useState} from 'react';
-import {SheetProvider} from 'react-native-actions-sheet';
+import {useEffect} from 'react';
 
 import {AppProviders} from './components/app/app_providers';
-import {LinkHandler} from './components/app/link_handler';
-import {UndoBarProvider} from './components/app/undo_bar_provider';
-import './components/sheets/sheets';
-import {AppStack} from './screens/AppStack';
-import {useNavigationTheme} from './theme/navigation_theme';
+import {getAppStore} from './components/app/app_store';
+import {AppNavigator} from './screens/AppNavigator';
 
 export function PaperpinApp({services}) {
-  const navigationTheme = useNavigationTheme();
-  const [isNavigationReady, setIsNavigationReady] = useState(false);
+  // Android can create a new activity, with its own initial URL, while the
+  // store lives on, so this runs per mount.
+  useEffect(() => {
+    const {openUrl} = getAppStore(services).links;
+    services.links.getInitialUrl().then(url => url && openUrl(url));
+    return services.links.addUrlListener(openUrl);
+  }, [services]);
 
   return (
     <AppProviders services={services}>
-      <NavigationContainer
-        theme={navigationTheme}
-        onReady={() => setIsNavigationReady(true)}>
-        <UndoBarProvider>
-          <SheetProvider>
-            <AppStack />
-            {isNavigationReady && <LinkHandler />}
-          </SheetProvider>
-        </UndoBarProvider>
-      </NavigationContainer>
+      <AppNavigator />
     </AppProviders>
   );
 }

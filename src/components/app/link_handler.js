@@ -12,7 +12,7 @@ import {useStore} from '../hooks/use_store';
 export const LinkHandler = observer(function LinkHandler() {
   const navigation = useNavigation();
   const store = useStore();
-  const {links, toast} = useServices();
+  const {toast} = useServices();
   const openNewNote = useOpenNewNote();
   const {t} = useTranslation();
   const {pendingLink} = store.links;
@@ -53,13 +53,6 @@ export const LinkHandler = observer(function LinkHandler() {
         break;
     }
   });
-
-  // Android can create a new activity, with its own initial URL, while the
-  // store lives on, so this runs per mount.
-  useEffect(() => {
-    links.getInitialUrl().then(url => url && store.links.openUrl(url));
-    return links.addUrlListener(store.links.openUrl);
-  }, [links, store]);
 
   useEffect(() => {
     if (pendingLink && hasLoadedNotes) {
