@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
 /** Fire 'change' with a timestamp on the `date-picker` view to pick a time. */
-export function FakeDatePicker({timestamp}) {
-  return <View testID="date-picker" aria-valuenow={timestamp} />;
+export function FakeDatePicker() {
+  return <View testID="date-picker" />;
 }

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   list: {
     maxWidth: '100%',
     alignSelf: 'center',
-    gap: SPACING.lg + SPACING.xs,
+    gap: SPACING.xl,
     paddingHorizontal: SPACING.xl,
   },
   benefit: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},

@@ -60,6 +60,11 @@ export const ReminderRecordsModel = types
         const json = (yield storage.getItem(STORAGE_KEY)) ?? '[]';
         self.remindersByNoteId.replace(parseReminders(json));
         self.storedJson = json;
+        // A crash between the two writes can leave an id without its reminder.
+        getRoot(self)
+          .notes.getAllRecords()
+          .filter(record => record.reminderId)
+          .forEach(note => updateNoteReminderId(note.id));
       }),
 
       saveReminders: flow(function* () {
