@@ -96,7 +96,7 @@ export const EditorStore = DraftModel.named('EditorStore')
         self.saveDraft();
         const isEmpty = isNoteActive() && isNoteEmpty(self.note);
         const outcome = isEmpty
-          ? discardEmptyNote(getRoot(self).notes, self.note)
+          ? discardEmptyNote(getRoot(self).notes, self.noteId, self.loadedDraft)
           : 'kept';
         self.note = null;
         self.history = EMPTY_HISTORY;
@@ -168,7 +168,7 @@ export const EditorStore = DraftModel.named('EditorStore')
         const {notes} = getRoot(self);
         notes.activeNotes
           .filter(note => isNoteAbandoned(note) && note.id !== self.noteId)
-          .forEach(note => discardEmptyNote(notes, note));
+          .forEach(note => discardEmptyNote(notes, note.id, note.erasedDraft));
       },
     };
   });

@@ -1,3 +1,5 @@
+import {getBlockText} from '@paperpin/protocol/note_fields';
+
 import {
   CHECKLIST_START_TAG,
   createRichDoc,
@@ -5,10 +7,16 @@ import {
   parseHtmlFragment,
 } from './rich_doc_parser';
 
-const ENTITIES = {'&': '&amp;', '<': '&lt;', '>': '&gt;'};
+const NO_BREAK_SPACE = '\u00A0';
 const COLLAPSIBLE_SPACE_PATTERN = /^ | (?= |$)/g;
-// The iOS input decodes numeric entities but not &nbsp;.
-const NO_BREAK_SPACE_ENTITY = '&#160;';
+const ESCAPED_CHARACTER_PATTERN = /[&<>\u00A0]/g;
+const ENTITIES = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  // The iOS input does not decode &nbsp;.
+  [NO_BREAK_SPACE]: '&#160;',
+};
 
 export const EMPTY_PARAGRAPH = {type: 'paragraph', checked: false, runs: []};
 
@@ -17,13 +25,30 @@ export function parseRichDoc(html) {
 }
 
 function serializeRun(run) {
-  let html = run.text
-    .replace(/[&<>]/g, character => ENTITIES[character])
-    .replace(COLLAPSIBLE_SPACE_PATTERN, NO_BREAK_SPACE_ENTITY);
+  let html = run.text.replace(
+    ESCAPED_CHARACTER_PATTERN,
+    character => ENTITIES[character],
+  );
   for (const [format, [tag]] of Object.entries(FORMAT_TAGS)) {
     if (run[format]) {
       html = `<${tag}>${html}</${tag}>`;
     }
+  }
+  return html;
+}
+
+// A single space between two runs stays a space, so that the line can wrap there.
+function serializeRuns(block) {
+  const text = getBlockText(block).replace(
+    COLLAPSIBLE_SPACE_PATTERN,
+    NO_BREAK_SPACE,
+  );
+  let html = '';
+  let start = 0;
+  for (const run of block.runs) {
+    const end = start + run.text.length;
+    html += serializeRun({...run, text: text.slice(start, end)});
+    start = end;
   }
   return html;
 }
@@ -36,8 +61,8 @@ function serializeParagraph(content, textAlign) {
 }
 
 function serializeBlock(blocks, index, textAlign) {
-  const {type, checked, runs} = blocks[index];
-  const content = runs.map(serializeRun).join('');
+  const {type, checked} = blocks[index];
+  const content = serializeRuns(blocks[index]);
   if (type !== 'check') {
     return serializeParagraph(content, textAlign);
   }

@@ -82,6 +82,15 @@ export function createBodyInputController({
     );
   }
 
+  function hasUnreportedComposition(html) {
+    return (
+      Platform.OS === 'ios' &&
+      editor.focusedField === 'body' &&
+      state.emittedHtml !== null &&
+      state.emittedHtml !== html
+    );
+  }
+
   async function readBody() {
     const {revision} = state;
     const html = inputRef.current && (await readInputHtml(inputRef.current));
@@ -91,8 +100,7 @@ export function createBodyInputController({
     if (revision !== state.revision) {
       await readBody();
     } else if (!isInputLoading(html)) {
-      state.isComposing = !state.isWritePending && html !== state.emittedHtml;
-      state.emittedHtml = state.isComposing ? state.emittedHtml : html;
+      state.isComposing = hasUnreportedComposition(html);
       state.isWritePending = false;
       state.isReadNeeded = false;
       acceptHtml(html);

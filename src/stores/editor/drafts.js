@@ -49,10 +49,10 @@ export function writeDraft(root, {note, baseDraft, draft, loadedDraft}) {
 }
 
 /**
- * Moves an empty `note` to the Trash with the text that was erased from it, or
- * purges it when there was none. Returns 'trashed' or 'purged'.
+ * Moves an empty note to the Trash with the text of `erasedDraft`, or purges it
+ * when there is none. Returns 'trashed' or 'purged'.
  */
-export function discardEmptyNote(notes, {id, erasedDraft}) {
+export function discardEmptyNote(notes, id, erasedDraft) {
   if (!erasedDraft || isDraftEmpty(erasedDraft)) {
     notes.purgeNotes([id]);
     return 'purged';
