@@ -39,6 +39,7 @@ export function BodyInput({appearance}) {
 
   useLayoutEffect(() => {
     editor.setBodyInput(controller);
+    controller.scheduleSettle();
     return () => {
       controller.cancelSettle();
       editor.setBodyInput(null);

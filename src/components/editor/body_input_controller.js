@@ -91,14 +91,14 @@ export function createBodyInputController({
     );
   }
 
-  async function readBody() {
+  async function readInput() {
     const {revision} = state;
     const html = inputRef.current && (await readInputHtml(inputRef.current));
     if (html === null || inputRef.current === null) {
       return;
     }
     if (revision !== state.revision) {
-      await readBody();
+      await readInput();
     } else if (!isInputLoading(html)) {
       state.isComposing = hasUnreportedComposition(html);
       state.isWritePending = false;
@@ -151,7 +151,7 @@ export function createBodyInputController({
   async function settleInput() {
     state.settleTimer = null;
     if (state.isWritePending || state.isReadNeeded) {
-      await readBody();
+      await readInput();
     }
     if (inputRef.current === null || state.isComposing) {
       return;
@@ -180,7 +180,12 @@ export function createBodyInputController({
       scheduleSettle();
     },
     handleBlur: () => editor.setFieldFocus('body', false),
-    readBody,
+    async readBody() {
+      // Android reports every edit, and runs no command in the background.
+      if (Platform.OS === 'ios' || state.isWritePending) {
+        await readInput();
+      }
+    },
     writeBody,
     isComposing: () => state.isComposing,
     getInput: () => inputRef.current,
@@ -191,6 +196,7 @@ export function createBodyInputController({
         scheduleSettle();
       }
     },
+    scheduleSettle,
     cancelSettle: () => clearTimeout(state.settleTimer),
   };
 }
