@@ -129,7 +129,7 @@ describe('caret', () => {
   it('scrolls into view when it moves below the paper', async () => {
     await renderWithCaretAt(600);
 
-    expect(scrollTo).toHaveBeenLastCalledWith({y: 126});
+    expect(scrollTo).toHaveBeenLastCalledWith({y: 132});
   });
 
   it('scrolls into view when the keyboard shrinks the paper', async () => {
@@ -137,6 +137,6 @@ describe('caret', () => {
 
     setHeight('editor-scroll-view', 200);
 
-    expect(scrollTo).toHaveBeenLastCalledWith({y: 226});
+    expect(scrollTo).toHaveBeenLastCalledWith({y: 232});
   });
 });

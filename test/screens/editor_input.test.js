@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 
 import {
   buildChecklist,
@@ -47,6 +48,28 @@ it('autosaves text under composition', async () => {
   await advanceTime(1000);
 
   expect(getStoredNote().plainText).toBe('안');
+});
+
+it('reads the input on suspend only where composition is unreported', async () => {
+  const {appState} = await renderEditor();
+
+  await act(() => appState.setActive(false));
+
+  expect(getCommandCalls('getHTML')).toHaveLength(
+    {ios: 1, android: 0}[Platform.OS],
+  );
+});
+
+it('does not write an external change over text under composition', async () => {
+  const {note, store} = await renderEditor({title: 'Shop'});
+  await composeBodyHtml('<p>안</p>');
+
+  await act(async () =>
+    store.notes.updateNote(note.id, {body: buildParagraphs(['tea'])}),
+  );
+  await advanceTime(5000);
+
+  expect(getCommandCalls('setValue')).toEqual([]);
 });
 
 describe('paste', () => {

@@ -1,6 +1,11 @@
 import {buildNote, buildParagraphs} from '../fakes/note_builders';
 import {createTestStore, restartTestStore} from '../support/create_test_store';
 import {createEditorStore} from '../support/editor_store';
+import {
+  createSyncedDevice,
+  NOTE_ID,
+  syncDevices,
+} from '../support/sync_devices';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -146,6 +151,20 @@ describe('a note whose text was erased', () => {
     const {store} = await restartTestStore(app);
 
     expect(store.notes.getNote(app.noteId)).toMatchObject(EXPECTED_FIELDS);
+  });
+
+  it('keeps its opening text when the empty note was synced before termination', async () => {
+    const device = await createSyncedDevice();
+    const {editor} = device.store;
+    editor.openNote(NOTE_ID);
+    editor.setTitle('');
+    editor.setBody({blocks: []});
+    await editor.flushDraft();
+    await syncDevices(device, device);
+
+    const {store} = await restartTestStore(device);
+
+    expect(store.notes.trashedNotes).toMatchObject([{plainText: 'milk\neggs'}]);
   });
 
   it('stops storing the erased text once it has new text', async () => {

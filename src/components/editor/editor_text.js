@@ -10,6 +10,9 @@ import {TitleInput} from './title_input';
 import {useCaretScroll} from './use_caret_scroll';
 import {useTextAppearance} from './use_text_appearance';
 
+// Room for the rule that the pattern draws above the first line.
+const TOP_PADDING = 6;
+
 /** The inputs and the pattern, which scroll together inside the paper. */
 export const EditorText = observer(function EditorText({width, height}) {
   const {editor} = useStore();
@@ -19,7 +22,10 @@ export const EditorText = observer(function EditorText({width, height}) {
     editor.focusedField !== null,
   );
   const {lineHeight} = appearance.textStyle;
-  const {scrollViewProps, handleTitleLayout} = useCaretScroll(lineHeight);
+  const {scrollViewProps, handleTitleLayout} = useCaretScroll({
+    lineHeight,
+    topPadding: TOP_PADDING,
+  });
   const [contentHeight, setContentHeight] = useState(0);
   const insets = getPaperInsets({themeId, width, height});
 
@@ -29,11 +35,14 @@ export const EditorText = observer(function EditorText({width, height}) {
       testID="editor-scroll-view"
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="always"
-      style={[styles.scrollView, {top: insets.top, bottom: insets.bottom}]}
+      style={[
+        styles.scrollView,
+        {top: insets.top - TOP_PADDING, bottom: insets.bottom},
+      ]}
       contentContainerStyle={styles.content}>
       <View
         style={[
-          styles.content,
+          styles.textArea,
           {marginLeft: insets.left, marginRight: insets.right},
         ]}
         onLayout={event => setContentHeight(event.nativeEvent.layout.height)}>
@@ -59,5 +68,6 @@ export const EditorText = observer(function EditorText({width, height}) {
 
 const styles = StyleSheet.create({
   scrollView: {position: 'absolute', left: 0, right: 0},
-  content: {flexGrow: 1},
+  content: {flexGrow: 1, paddingTop: TOP_PADDING},
+  textArea: {flexGrow: 1},
 });

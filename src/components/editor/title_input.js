@@ -1,3 +1,4 @@
+import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, TextInput} from 'react-native';
@@ -8,13 +9,17 @@ import {useStore} from '../hooks/use_store';
  * Uncontrolled and without `maxLength`, both of which break IME composition.
  * Remount it with a new `key` to show the draft's title again.
  */
-export function TitleInput({appearance, onLayout}) {
+export const TitleInput = observer(function TitleInput({appearance, onLayout}) {
   const {editor} = useStore();
   const {t} = useTranslation();
   const [initialProps] = useState(() => ({
     defaultValue: editor.draft.title,
     autoFocus: editor.focusedField === 'title',
   }));
+
+  // A bold placeholder reads as a title. The weight changes on focus, because a
+  // change at the first character would interrupt composition.
+  const isBold = editor.hasTitle || editor.focusedField === 'title';
 
   function handleBlur() {
     editor.setFieldFocus('title', false);
@@ -27,7 +32,7 @@ export function TitleInput({appearance, onLayout}) {
       {...appearance.colorProps}
       testID="title-input"
       aria-label={t('editor.title')}
-      placeholder={t('editor.title')}
+      placeholder={t('editor.titlePlaceholder')}
       selectionHandleColor={appearance.colorProps.cursorColor}
       multiline
       allowFontScaling={false}
@@ -37,6 +42,7 @@ export function TitleInput({appearance, onLayout}) {
       style={[
         styles.input,
         appearance.textStyle,
+        isBold && styles.bold,
         {textAlign: appearance.textAlign},
         Platform.OS === 'ios' && {top: -appearance.halfLeading},
       ]}
@@ -47,15 +53,15 @@ export function TitleInput({appearance, onLayout}) {
       onLayout={onLayout}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: {
     padding: 0,
     // Overrides the default top padding of a multiline input on iOS.
     paddingTop: 0,
-    fontWeight: '700',
     includeFontPadding: false,
     verticalAlign: 'top',
   },
+  bold: {fontWeight: 'bold'},
 });

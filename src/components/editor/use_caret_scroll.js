@@ -9,7 +9,7 @@ import {useStore} from '../hooks/use_store';
  * the keyboard shrinks it. The body input reports no caret rectangle, but the
  * keyboard library measures one in whichever native input has focus.
  */
-export function useCaretScroll(lineHeight) {
+export function useCaretScroll({lineHeight, topPadding}) {
   const {editor} = useStore();
   const scrollViewRef = useRef(null);
   const layoutRef = useRef({
@@ -27,7 +27,7 @@ export function useCaretScroll(lineHeight) {
         return;
       }
       const inputTop = editor.focusedField === 'body' ? layout.titleHeight : 0;
-      const caretBottom = inputTop + layout.caretBottom;
+      const caretBottom = topPadding + inputTop + layout.caretBottom;
       const minY = caretBottom - layout.viewportHeight;
       const maxY = caretBottom - lineHeight;
       const y = Math.max(0, minY, Math.min(layout.scrollY, maxY));
@@ -35,7 +35,7 @@ export function useCaretScroll(lineHeight) {
         scrollViewRef.current?.scrollTo({y});
       }
     },
-    [editor, lineHeight],
+    [editor, lineHeight, topPadding],
   );
 
   useFocusedInputHandler(

@@ -41,6 +41,9 @@ export const DraftModel = types
     autosaveTimer: createAutosaveTimer(() => self.saveDraft()),
   }))
   .views(self => ({
+    get hasTitle() {
+      return self.draft.title !== '';
+    },
     get canUndo() {
       return self.history.undoStack.length > 0;
     },
