@@ -1,6 +1,6 @@
 import {arrangeNotes} from '../../../src/utils/board_layout';
 import {buildChecklist} from '../../fakes/note_builders';
-import {appendBlock, appendDraftBlock, toggleBlock} from '../sync_devices';
+import {appendDraftBlock, toggleBlock} from '../sync_devices';
 
 function openEditor({store: {editor}}, note) {
   if (editor.noteId !== note.id) {

@@ -1,0 +1,34 @@
+import {
+  appendBlock,
+  createSyncedPair,
+  NOTE_ID,
+  syncDevices,
+} from '../../support/sync_devices';
+import {
+  getCheckedStates,
+  readNoteFile,
+  writeToggle,
+} from '../../support/widget_support';
+
+beforeEach(() => jest.useFakeTimers());
+
+it('merges a pending widget toggle before uploading', async () => {
+  const {deviceA, deviceB} = await createSyncedPair();
+  writeToggle(deviceA.widgetStorage, {noteId: NOTE_ID});
+
+  await syncDevices(deviceA, deviceB);
+
+  const note = deviceB.store.notes.getNote(NOTE_ID);
+  expect(getCheckedStates(note)).toEqual([false, true]);
+});
+
+it('publishes a pulled edit to widgets', async () => {
+  const {deviceA, deviceB} = await createSyncedPair();
+  appendBlock(deviceA, 'tea');
+
+  await syncDevices(deviceA, deviceB);
+  await jest.advanceTimersByTimeAsync(0);
+
+  const noteFile = readNoteFile(deviceB.widgetStorage, NOTE_ID);
+  expect(JSON.stringify(noteFile)).toContain('"tea"');
+});
