@@ -3,8 +3,8 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {LIGHT_COLORS} from '../../theme/colors';
 import {RADIUS} from '../../theme/metrics';
+import {CARD_MARGIN, CARD_WIDTH, getImageSize} from '../../utils/share_image';
 import {NoteCard} from '../note/note_card';
-import {CARD_MARGIN, CARD_WIDTH} from './use_share_image';
 
 const WINDOW_HEIGHT_RATIO = 0.3;
 
@@ -12,6 +12,7 @@ const WINDOW_HEIGHT_RATIO = 0.3;
 export function ShareImagePreview({note, image}) {
   const {t} = useTranslation();
   const previewHeight = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const previewScale = previewHeight / getImageSize(image.cardHeight).height;
 
   return (
     <View
@@ -19,12 +20,17 @@ export function ShareImagePreview({note, image}) {
       role="img"
       aria-label={t('share.preview')}
       style={[styles.preview, {height: previewHeight}]}>
-      <View style={{transform: [{scale: previewHeight / image.height}]}}>
-        <View ref={image.viewRef} collapsable={false} style={styles.image}>
+      <View style={{transform: [{scale: previewScale}]}}>
+        <View
+          ref={image.viewRef}
+          testID="share-image"
+          collapsable={false}
+          style={styles.image}>
           <NoteCard
             note={note}
             width={CARD_WIDTH}
             height={image.cardHeight}
+            textScale={image.textScale}
             onReady={image.handleCardReady}
           />
         </View>
