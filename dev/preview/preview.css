@@ -26,10 +26,13 @@ svg {
   flex-shrink: 0;
 }
 
-input:focus,
-textarea:focus,
-[contenteditable]:focus {
+:focus {
   outline: none;
+}
+
+/* React Navigation names another system font than react-native-web does. */
+h1[role='heading'] {
+  font-family: inherit !important;
 }
 
 /* A native header insets its items. */

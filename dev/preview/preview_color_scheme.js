@@ -10,8 +10,9 @@ export function installPreviewColorScheme() {
   const previewQuery = {
     get matches() {
       const colorScheme = getDeviceSetting('colorScheme');
+      // Reading systemQuery.matches would make Chromium skip its change event.
       return colorScheme === 'system'
-        ? systemQuery.matches
+        ? matchSystemMedia(DARK_QUERY).matches
         : colorScheme === 'dark';
     },
     addListener: listener => listeners.add(listener),
