@@ -1,6 +1,42 @@
-import {act} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
+import {createFakeLinks} from '../fakes/fake_links';
+import {buildNote} from '../fakes/note_builders';
+import {
+  enterBodyHtml,
+  pressControl,
+  renderEditor,
+} from '../support/editor_driver';
 import {renderApp} from '../support/render_app';
+
+function launchFromLink(note) {
+  const links = createFakeLinks(`app://note/${note.id}`);
+  return renderApp({notes: [note], links});
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+it('opens the note of a link that arrives before notes load', async () => {
+  const {store} = await launchFromLink(buildNote({id: 'a', title: 'Dentist'}));
+
+  expect(store.editor.noteId).toBe('a');
+});
+
+it('goes back to the Board from a note opened at launch', async () => {
+  await launchFromLink(buildNote({title: 'Dentist'}));
+
+  await pressControl('Back');
+
+  expect(await screen.findByLabelText('Settings')).toBeOnTheScreen();
+});
+
+it('shows a toast for a link to a note in the Trash', async () => {
+  const note = buildNote({title: 'Dentist', deletedAt: Date.now()});
+
+  const {toast} = await launchFromLink(note);
+
+  expect(toast.messages).toEqual(['Note was deleted']);
+});
 
 it('shows a toast for a link to an unknown note', async () => {
   const {links, toast} = await renderApp();
@@ -8,4 +44,25 @@ it('shows a toast for a link to an unknown note', async () => {
   await act(async () => links.emitUrl('app://note/unknown'));
 
   expect(toast.messages).toEqual(['Note was deleted']);
+});
+
+it('saves the open note before following a link', async () => {
+  const {links, getStoredNote} = await renderEditor({title: 'Dentist'});
+  await enterBodyHtml('<p>Tuesday</p>');
+
+  await act(async () => links.emitUrl('app://widgets'));
+
+  expect(getStoredNote().plainText).toBe('Tuesday');
+});
+
+it('opens Premium for app://premium', async () => {
+  await renderApp({links: createFakeLinks('app://premium')});
+
+  expect(await screen.findByText('Paperpin Premium')).toBeOnTheScreen();
+});
+
+it('opens a new note for app://new', async () => {
+  await renderApp({links: createFakeLinks('app://new')});
+
+  expect(await screen.findByTestId('editor-viewport')).toBeOnTheScreen();
 });
