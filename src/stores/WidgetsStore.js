@@ -40,6 +40,11 @@ export const WidgetsStore = PublishedNotesModel.named('WidgetsStore')
       disposers.forEach(disposer => addDisposer(self, disposer));
     }
 
+    async function captureBinding(binding) {
+      await publisher.publishSnapshots();
+      await captureQueue.captureTargets(() => self.getTargets([binding]));
+    }
+
     return {
       startWidgets: flow(function* () {
         yield Promise.all([self.loadChoices(), self.loadBindings()]);
@@ -86,7 +91,7 @@ export const WidgetsStore = PublishedNotesModel.named('WidgetsStore')
           return false;
         }
         // The dialog pauses the activity, which then cannot render a capture.
-        await self.flushSnapshots();
+        await captureBinding(self.expectedBinding);
         return widgetStorage.requestPin(noteId).catch(() => false);
       },
 
@@ -97,8 +102,7 @@ export const WidgetsStore = PublishedNotesModel.named('WidgetsStore')
       configureWidget: flow(function* (binding) {
         self.pendingBinding = binding;
         try {
-          yield publisher.publishSnapshots();
-          yield captureQueue.captureTargets(() => self.boundTargets);
+          yield captureBinding(binding);
           const {widgetId, noteId} = binding;
           yield widgetStorage.completeConfiguration(widgetId, noteId);
           yield self.loadBindings();

@@ -1,7 +1,18 @@
-import uuid from 'react-native-uuid';
-
 // Increment when NoteCard's look changes, so that an update recaptures.
 const RENDERER_VERSION = 1;
+
+// A prime below 2³², and a prime above every code unit. Their product is exact.
+const HASH_MODULUS = 4294967291;
+const HASH_BASE = 1000003;
+
+// uuid.v5 overflows the stack on the text of a long note.
+function hashText(text) {
+  let hash = 0;
+  for (let index = 0; index < text.length; index += 1) {
+    hash = (hash * HASH_BASE + text.charCodeAt(index)) % HASH_MODULUS;
+  }
+  return hash.toString(16);
+}
 
 /**
  * Returns a hash of everything that a capture of `note` shows. Checked state,
@@ -11,7 +22,6 @@ export function getAppearanceHash(note, language) {
   const appearance = [
     RENDERER_VERSION,
     language,
-    note.id,
     note.title,
     note.body.blocks.map(block => [block.type, block.runs]),
     note.themeId,
@@ -21,7 +31,7 @@ export function getAppearanceHash(note, language) {
     note.textSize,
     note.attachment,
   ];
-  return uuid.v5(JSON.stringify(appearance), uuid.OID);
+  return `${note.id}-${hashText(JSON.stringify(appearance))}`;
 }
 
 export function getImageKey({hash, width, height}) {

@@ -157,19 +157,25 @@ describe('image files', () => {
   });
 
   it.each([
-    ['edited', {title: 'Market'}],
-    ['deleted', {deletedAt: 1800000000000}],
-  ])('discards a capture whose note was %s meanwhile', async (_, changes) => {
-    const {store, imageCapture, widgetStorage} = await createWidgetTestStore();
-    const resumeCapture = suspendNextCapture(imageCapture);
-    await jest.advanceTimersByTimeAsync(250);
+    ['edited', {title: 'Market'}, 2],
+    ['deleted', {deletedAt: 1800000000000}, 0],
+  ])(
+    'writes only current images for a note %s during its capture',
+    async (_, changes, expectedCount) => {
+      const {store, imageCapture, widgetStorage} =
+        await createWidgetTestStore();
+      const resumeCapture = suspendNextCapture(imageCapture);
+      await jest.advanceTimersByTimeAsync(250);
 
-    store.notes.updateNote(NOTE_ID, changes);
-    resumeCapture();
-    await jest.advanceTimersByTimeAsync(0);
+      store.notes.updateNote(NOTE_ID, changes);
+      resumeCapture();
+      await jest.advanceTimersByTimeAsync(0);
 
-    expect(await widgetStorage.listFiles('images')).toEqual([]);
-  });
+      expect(
+        widgetStorage.writtenPaths.filter(path => path.endsWith('.jpg')),
+      ).toHaveLength(expectedCount);
+    },
+  );
 
   it.each([
     ['succeeds', null],

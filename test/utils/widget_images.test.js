@@ -14,6 +14,10 @@ describe('getAppearanceHash', () => {
     ['title', {title: 'Groceries'}],
     ['title with a lone surrogate', {title: '\ud83d'}],
     ['text', {body: buildParagraphs(['eggs'])}],
+    [
+      'text of 1,000 lines',
+      {body: buildChecklist(Array(1000).fill('가'.repeat(19)))},
+    ],
     ['block type', {body: buildChecklist(['milk'])}],
     ['format', {body: {blocks: [buildParagraph('milk', {bold: true})]}}],
     ['theme', {themeId: 'receipt'}],

@@ -27,8 +27,10 @@ export const PublishedNotesModel = WidgetBindingsModel.named(
       return note?.deletedAt === null ? note : undefined;
     }
 
+    // A launcher can create the expected binding after the app has read the file.
     function getAllBindings() {
-      return [self.pendingBinding, ...self.bindings].filter(Boolean);
+      const {pendingBinding, bindings, expectedBinding} = self;
+      return [pendingBinding, ...bindings, expectedBinding].filter(Boolean);
     }
 
     /** Returns the ids of the notes that are chosen for or bound to a widget. */
@@ -78,14 +80,20 @@ export const PublishedNotesModel = WidgetBindingsModel.named(
         );
       },
 
-      get boundTargets() {
-        // A launcher can pin the note last chosen after the app has resumed.
-        const expectedBindings = self.noteChoices
-          .slice(0, 1)
-          .map(({noteId, size}) => ({...self.getDimensions(size), noteId}));
-        return [...getAllBindings(), ...expectedBindings]
+      /** The binding that the last "Add to Home Screen" leads to, or null. */
+      get expectedBinding() {
+        const [choice] = self.noteChoices;
+        return choice ? {...self.getDimensions(choice.size), ...choice} : null;
+      },
+
+      getTargets(bindings) {
+        return bindings
           .map(binding => createTarget(getActiveNote(binding.noteId), binding))
           .filter(target => target.note);
+      },
+
+      get boundTargets() {
+        return self.getTargets(getAllBindings());
       },
 
       get selectedTargets() {

@@ -8,7 +8,7 @@ function formatPickerText(text) {
   return truncateText(text.trim(), MAX_PICKER_TEXT_LENGTH).replace(/\s+/g, ' ');
 }
 
-function createPickerRow(note, t) {
+export function createPickerRow(note, t) {
   const heading = getNoteHeading(note);
   const bodyText = note.plainText.trim();
   const subtitle = note.title.trim()
@@ -21,13 +21,12 @@ function createPickerRow(note, t) {
   };
 }
 
-export function createManifest({entitlement, settings, widgets}) {
-  const t = settings.i18n.getFixedT(settings.language);
+export function createManifest({entitlement, widgets}, pickerRows, t) {
   return {
     premium: entitlement.isPremium,
     activeBindingIds: widgets.activeBindingIds,
     chosenNoteIds: widgets.chosenNoteIds,
-    notes: widgets.publishedNotes.map(note => createPickerRow(note, t)),
+    notes: pickerRows,
     strings: {
       lockedTitle: t('widgets.lockedTitle'),
       lockedMessage: t('widgets.lockedMessage'),
@@ -45,7 +44,8 @@ export function createManifest({entitlement, settings, widgets}) {
   };
 }
 
-export function createNoteFile(note, theme, images) {
+/** Returns the fields of a note file, except `images`. */
+export function createNoteFields(note, theme) {
   return {
     id: note.id,
     deleted: false,
@@ -57,6 +57,5 @@ export function createNoteFile(note, theme, images) {
     paperColor: note.colorHex,
     textColor: getTextColor(theme, note.colorHex),
     appliedToggleNames: note.appliedToggleNames ?? [],
-    images,
   };
 }

@@ -7,7 +7,11 @@ import {
   getAppearanceHash,
   getImageNames,
 } from '../../utils/widget_images';
-import {createManifest, createNoteFile} from './snapshot_contents';
+import {
+  createManifest,
+  createNoteFields,
+  createPickerRow,
+} from './snapshot_contents';
 import {createSnapshotDirectory} from './snapshot_directory';
 import {createTaskQueue} from './task_queue';
 
@@ -18,21 +22,31 @@ export function createSnapshotPublisher(root, onPublished) {
   const {widgetStorage, getPaperTheme} = getEnv(root);
   const directory = createSnapshotDirectory(widgetStorage);
   const enqueueTask = createTaskQueue();
-  // Records are immutable, so an autosave hashes only the note that changed.
-  const hashesByNote = new WeakMap();
+  // Records are immutable, so an autosave processes only the note that changed.
+  const snapshotsByNote = new WeakMap();
   let isDirectoryLoaded = false;
   let retryTimer = null;
   addDisposer(root, () => clearTimeout(retryTimer));
 
-  function getHash(note) {
+  function translateKey(key) {
+    return root.settings.i18n.t(key, {lng: root.settings.language});
+  }
+
+  function getNoteSnapshot(note) {
     const {language} = root.settings;
-    if (hashesByNote.get(note)?.language !== language) {
-      hashesByNote.set(note, {
+    if (snapshotsByNote.get(note)?.language !== language) {
+      snapshotsByNote.set(note, {
         language,
         hash: getAppearanceHash(note, language),
+        pickerRow: createPickerRow(note, translateKey),
+        noteFields: createNoteFields(note, getPaperTheme(note.themeId)),
       });
     }
-    return hashesByNote.get(note).hash;
+    return snapshotsByNote.get(note);
+  }
+
+  function getHash(note) {
+    return getNoteSnapshot(note).hash;
   }
 
   function getCurrentImages(note) {
@@ -41,9 +55,9 @@ export function createSnapshotPublisher(root, onPublished) {
       .filter(image => image.uncheckedName.startsWith(getHash(note)));
   }
 
-  function createCurrentNoteFile(note, addedImages = []) {
+  function createNoteFile(note, addedImages = []) {
     const images = [...getCurrentImages(note), ...addedImages];
-    return createNoteFile(note, getPaperTheme(note.themeId), images);
+    return {...getNoteSnapshot(note).noteFields, images};
   }
 
   async function writeSnapshots() {
@@ -54,10 +68,14 @@ export function createSnapshotPublisher(root, onPublished) {
     if (!isAlive(root)) {
       return;
     }
-    const manifest = createManifest(root);
+    const {deletedNoteIds, publishedNotes} = root.widgets;
+    const pickerRows = publishedNotes.map(
+      note => getNoteSnapshot(note).pickerRow,
+    );
+    const manifest = createManifest(root, pickerRows, translateKey);
     const noteFiles = [
-      ...root.widgets.deletedNoteIds.map(id => ({id, deleted: true})),
-      ...root.widgets.publishedNotes.map(note => createCurrentNoteFile(note)),
+      ...deletedNoteIds.map(id => ({id, deleted: true})),
+      ...publishedNotes.map(note => createNoteFile(note)),
     ];
     for (const noteFile of noteFiles) {
       await directory.writeFile(getNotePath(noteFile.id), noteFile);
@@ -94,7 +112,7 @@ export function createSnapshotPublisher(root, onPublished) {
       return;
     }
     const image = createImageEntry(target, blockRects);
-    const noteFile = createCurrentNoteFile(note, [image]);
+    const noteFile = createNoteFile(note, [image]);
     for (const [index, name] of getImageNames(image).entries()) {
       await directory.copyImage(uris[index], name);
     }
