@@ -1,17 +1,19 @@
-import ListChecks from 'lucide-react-native/icons/list-checks';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../theme/metrics';
+import {PaperStack} from '../board/paper_stack';
 import {AppText} from '../controls/app_text';
-import {PaperIllustration} from './paper_illustration';
+
+const THEME_IDS = ['airmail', 'classic', 'cherry_blossom'];
 
 export function NoWidgetsHeader() {
   const {t} = useTranslation();
 
   return (
     <View style={styles.header}>
-      <PaperIllustration icon={ListChecks} />
+      <PaperStack themeIds={THEME_IDS} icon={LayoutGrid} />
       <AppText role="heading" variant="heading" style={styles.title}>
         {t('widgets.noWidgetsTitle')}
       </AppText>
@@ -23,7 +25,7 @@ export function NoWidgetsHeader() {
 }
 
 const styles = StyleSheet.create({
-  header: {alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.xl},
+  header: {alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.lg},
   title: {marginTop: SPACING.lg, textAlign: 'center'},
   message: {paddingHorizontal: SPACING.xl, textAlign: 'center'},
 });

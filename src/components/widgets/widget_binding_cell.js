@@ -80,7 +80,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    padding: SPACING.md,
+    paddingVertical: SPACING.sm,
+    paddingLeft: SPACING.md,
     paddingRight: SPACING.lg,
   },
   thumbnail: {

@@ -15,7 +15,7 @@ export const WidgetCaptureHost = observer(function WidgetCaptureHost() {
   }
 
   return (
-    <View aria-hidden style={styles.host}>
+    <View aria-hidden testID="widget-capture-host" style={styles.host}>
       <WidgetCaptureCard key={renderRequest.id} {...renderRequest} />
     </View>
   );

@@ -1,26 +1,26 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {useColors} from '../../theme/colors';
 import {SPACING} from '../../theme/metrics';
+import {PaperStack} from '../board/paper_stack';
 import {Banner} from '../controls/banner';
 import {Button} from '../controls/button';
 import {EmptyState} from '../controls/empty_state';
+import {LoadingIndicator} from '../controls/loading_indicator';
 import {useServices} from '../hooks/use_services';
 import {useStore} from '../hooks/use_store';
-import {PaperIllustration} from './paper_illustration';
 import {WidgetNotePicker} from './widget_note_picker';
+
+const THEME_IDS = ['notebook', 'classic', 'kraft'];
 
 export const WidgetConfigurationContent = observer(
   function WidgetConfigurationContent({widget}) {
     const store = useStore();
     const {toast, widgetStorage} = useServices();
-    const colors = useColors();
     const {t} = useTranslation();
     const {notes, widgets} = store;
 
@@ -44,26 +44,20 @@ export const WidgetConfigurationContent = observer(
         <Banner
           icon={CircleAlert}
           tone="danger"
-          message={t('widgets.loadFailed')}
+          message={t('board.readFailedTitle')}
           actionLabel={t('common.retry')}
           onAction={() => store.loadNotes()}
-          style={styles.status}
+          style={styles.banner}
         />
       );
     }
     if (!widgets.isStarted) {
-      return (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.secondary}
-          style={styles.status}
-        />
-      );
+      return <LoadingIndicator />;
     }
     if (widgets.isWidgetLocked(widget.widgetId)) {
       return (
         <EmptyState
-          illustration={<PaperIllustration icon={Lock} />}
+          illustration={<PaperStack themeIds={THEME_IDS} icon={Lock} />}
           title={t('widgets.lockedTitle')}
           message={t('widgets.limitMessage')}>
           <Button
@@ -76,8 +70,10 @@ export const WidgetConfigurationContent = observer(
     if (widgets.selectableNotes.length === 0) {
       return (
         <EmptyState
-          illustration={<PaperIllustration icon={Pencil} />}
-          title={t('widgets.noNotesTitle')}
+          illustration={
+            <PaperStack themeIds={THEME_IDS} text={t('board.greeting')} />
+          }
+          title={t('board.emptyTitle')}
           message={t('widgets.noNotesMessage')}>
           <Button
             icon={Plus}
@@ -98,5 +94,5 @@ export const WidgetConfigurationContent = observer(
 );
 
 const styles = StyleSheet.create({
-  status: {margin: SPACING.lg},
+  banner: {margin: SPACING.lg},
 });

@@ -46,7 +46,7 @@ export function WidgetNotePicker({notes, busyNoteId, onSelect}) {
             color="secondary"
             aria-live="polite"
             style={styles.noMatches}>
-            {t('widgets.noMatches')}
+            {t('search.noResultsTitle')}
           </AppText>
         }
         renderItem={({item: note}) => (

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {CellGroup} from '../../components/cells/cell_group';
 import {ScrollScreen} from '../../components/controls/scroll_screen';
@@ -39,14 +39,16 @@ export const WidgetsScreen = observer(function WidgetsScreen({navigation}) {
         <CellGroup
           title={t('widgets.onHomeScreen')}
           footer={hasLockedWidget && t('widgets.chooseActiveHint')}>
-          {widgets.bindings.map(binding => (
-            <WidgetBindingCell
-              key={binding.widgetId}
-              binding={binding}
-              isSelectable={hasLockedWidget}
-              onPress={() => handleBindingPress(binding)}
-            />
-          ))}
+          <View style={styles.bindings}>
+            {widgets.bindings.map(binding => (
+              <WidgetBindingCell
+                key={binding.widgetId}
+                binding={binding}
+                isSelectable={hasLockedWidget}
+                onPress={() => handleBindingPress(binding)}
+              />
+            ))}
+          </View>
         </CellGroup>
       )}
       {widgets.isAtWidgetLimit && (
@@ -62,5 +64,6 @@ export const WidgetsScreen = observer(function WidgetsScreen({navigation}) {
 });
 
 const styles = StyleSheet.create({
+  bindings: {paddingVertical: SPACING.xs},
   guide: {padding: SPACING.lg},
 });
