@@ -40,10 +40,10 @@ describe('a run', () => {
     expect(getRequestNames(device)).toEqual(expected);
   });
 
-  it('starts at once when uploads are flushed', async () => {
+  it('uploads an edit at once when the app leaves the foreground', async () => {
     appendBlock(device, 'tea');
 
-    await device.store.sync.flushUploads();
+    await device.appState.setActive(false);
 
     expect(getRequestNames(device)).toEqual(['fetchNotes', 'uploadNotes']);
   });
