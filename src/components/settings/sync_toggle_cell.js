@@ -31,7 +31,6 @@ export const SyncToggleCell = observer(function SyncToggleCell() {
         label={t('sync.toggle')}
         accessory={<Icon icon={Lock} color="secondary" size={LOCK_ICON_SIZE} />}
         value={t('sync.premiumOnly')}
-        hasChevron
         onPress={() => navigation.navigate('Premium')}
       />
     );
