@@ -1,8 +1,6 @@
-import {FakeAdBanner} from './fake_ad_banner';
 import {createFakeAppState} from './fake_app_state';
 import {createFakeBilling} from './fake_billing';
 import {createFakeClipboard} from './fake_clipboard';
-import {FakeDatePicker} from './fake_date_picker';
 import {createFakeDialog} from './fake_dialog';
 import {createFakeFilePicker} from './fake_file_picker';
 import {createFakeHaptics} from './fake_haptics';
@@ -17,13 +15,12 @@ import {createFakeSyncApi} from './fake_sync_api';
 import {createFakeToast} from './fake_toast';
 import {createFakeWidgetStorage} from './fake_widget_storage';
 
+/** Omits the two component services, so that plain Node can load it. */
 export function createFakeServices() {
   return {
-    AdBanner: FakeAdBanner,
     appState: createFakeAppState(),
     billing: createFakeBilling(),
     clipboard: createFakeClipboard(),
-    DatePicker: FakeDatePicker,
     dialog: createFakeDialog(),
     filePicker: createFakeFilePicker(),
     haptics: createFakeHaptics(),

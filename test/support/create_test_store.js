@@ -3,6 +3,8 @@ import {destroy} from 'mobx-state-tree';
 import {createRootStore} from '../../src/components/app/app_store';
 import {writeRecords} from '../../src/stores/notes/note_storage_format';
 import {createFakeServices} from '../fakes';
+import {FakeAdBanner} from '../fakes/fake_ad_banner';
+import {FakeDatePicker} from '../fakes/fake_date_picker';
 
 const runningStores = new Set();
 
@@ -21,7 +23,12 @@ export function stopTestStore(store) {
 
 /** Returns fake services whose storage holds `notes`. */
 export async function createTestServices({notes = [], ...overrides} = {}) {
-  const services = {...createFakeServices(), ...overrides};
+  const services = {
+    ...createFakeServices(),
+    AdBanner: FakeAdBanner,
+    DatePicker: FakeDatePicker,
+    ...overrides,
+  };
   await writeRecords(services.storage, notes);
   return services;
 }
