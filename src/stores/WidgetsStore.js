@@ -5,7 +5,7 @@ import {selectNewestNotes, updateNewestNotes} from '../utils/widget_notes';
 import {createCaptureQueue} from './widgets/capture_queue';
 import {PublishedNotesModel} from './widgets/PublishedNotesModel';
 import {createSnapshotPublisher} from './widgets/snapshot_publisher';
-import {createTaskQueue} from './widgets/task_queue';
+import {createTaskQueue} from '../utils/task_queue';
 import {mergeToggleFiles} from './widgets/toggle_merge';
 
 export const WidgetsStore = PublishedNotesModel.named('WidgetsStore')

@@ -3,7 +3,7 @@ import {addDisposer, getEnv, isAlive} from 'mobx-state-tree';
 import {SECOND_MS} from '../../utils/durations';
 import {getImageKey} from '../../utils/widget_images';
 import {captureCard} from './card_capture';
-import {createTaskQueue} from './task_queue';
+import {createTaskQueue} from '../../utils/task_queue';
 
 // Coalesces a burst of changes, such as a drag of the text size slider.
 const BOUND_CAPTURE_DELAY_MS = 250;

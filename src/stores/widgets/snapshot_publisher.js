@@ -13,7 +13,7 @@ import {
   createPickerRow,
 } from './snapshot_contents';
 import {createSnapshotDirectory} from './snapshot_directory';
-import {createTaskQueue} from './task_queue';
+import {createTaskQueue} from '../../utils/task_queue';
 
 const PUBLISH_RETRY_DELAY_MS = 5 * SECOND_MS;
 
