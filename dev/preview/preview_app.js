@@ -17,7 +17,8 @@ export async function loadPreviewApp() {
   if (urlParameters.has('samples')) {
     await addSampleNotes(store);
   }
-  // Browser tests arrange their notes through the store.
+  // Browser tests and screenshots set up their state through these.
   window.previewStore = store;
+  window.previewServices = services;
   return <PaperpinApp services={services} />;
 }
