@@ -2,6 +2,10 @@ export const PAPER_PATTERNS = ['plain', 'lined', 'grid', 'dot', 'legal'];
 export const ATTACHMENTS = ['none', 'tape', 'pin', 'clip'];
 export const CARD_SIZES = ['S', 'M', 'L'];
 
+// An expiry depends on one device's clock, so its tombstone carries this marker
+// instead of a time. Not 0, which a client could take for an absent field.
+export const EXPIRY_PURGED_AT = 1;
+
 export function getPlainText(richDoc) {
   return richDoc.blocks.map(getBlockText).join('\n');
 }
@@ -13,6 +17,11 @@ export function getBlockText(block) {
 /** A tombstone is what remains of a note that was deleted forever. */
 export function isTombstone(record) {
   return record.purgedAt !== undefined;
+}
+
+/** An expiry is the tombstone of a note whose days in the Trash ran out. */
+export function isExpiry(record) {
+  return record.purgedAt === EXPIRY_PURGED_AT;
 }
 
 /** Returns the fields of `record` that leave the device, in sync and backups. */

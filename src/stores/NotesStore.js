@@ -5,6 +5,7 @@ import {getRoot} from 'mobx-state-tree';
 import {findFreeSlot} from '../utils/board_layout';
 import {
   applyNoteChanges,
+  createExpiry,
   createNoteRecord,
   createTombstone,
   getNextUpdatedAt,
@@ -106,6 +107,6 @@ export const NotesStore = NoteRecordsModel.named('NotesStore')
       const expiredNotes = self.trashedNotes.filter(
         note => getRemainingTrashDays(getTrashStartTime(note), now) === 0,
       );
-      return self.purgeNotes(expiredNotes.map(note => note.id));
+      return self.putRecords(expiredNotes.map(note => createExpiry(note, now)));
     },
   }));

@@ -16,6 +16,7 @@ export const SyncStore = UploadQueueModel.named('SyncStore')
     isStarted: false,
     isOnline: true,
     isRunning: false,
+    isCursorRewound: false,
     failureCount: 0,
     // `{completedCount, totalCount}`; a download has no totalCount.
     progress: null,
@@ -59,6 +60,9 @@ export const SyncStore = UploadQueueModel.named('SyncStore')
     },
     setOnline(isOnline) {
       self.isOnline = isOnline;
+    },
+    markCursorRewound() {
+      self.isCursorRewound = true;
     },
     beginRun() {
       self.isRunning = true;

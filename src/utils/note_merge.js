@@ -1,7 +1,7 @@
 import {getBlockText, getPlainText} from '@paperpin/protocol/note_fields';
 import isEqual from 'fast-deep-equal';
 
-import {applyWidgetToggle} from './widget_toggles';
+import {applyWidgetToggle, findToggledBlockIndex} from './widget_toggles';
 
 // The fields of a group come from the same side.
 const FIELD_GROUPS = [
@@ -67,6 +67,18 @@ function transferToggles(base, source, target) {
   return getToggles(base, source).reduce(applyWidgetToggle, target).body;
 }
 
+/** For two sides that made the same text edit, so `base` has other blocks. */
+function combineToggles(base, earlier, later) {
+  const {blocks} = base.body;
+  const isChangedSinceBase = toggle => {
+    const baseBlock = blocks[findToggledBlockIndex(blocks, toggle)];
+    return toggle.checked !== (baseBlock?.checked ?? false);
+  };
+  return getToggles(later, earlier)
+    .filter(isChangedSinceBase)
+    .reduce(applyWidgetToggle, later).body;
+}
+
 function isTextLost(losingText, winningText) {
   return losingText !== winningText && losingText.trim() !== '';
 }
@@ -78,6 +90,9 @@ function mergeBodies(base, earlier, later) {
   }
   if (earlierRank < CHANGE_RANKS.text) {
     return {body: transferToggles(base, earlier, later), hasConflict: false};
+  }
+  if (base && hasEqualBlocks(earlier, later, getBlockText)) {
+    return {body: combineToggles(base, earlier, later), hasConflict: false};
   }
   return {
     body: later.body,

@@ -1,5 +1,11 @@
-import {getPlainText, pickPortableFields} from '@paperpin/protocol/note_fields';
+import {
+  EXPIRY_PURGED_AT,
+  getPlainText,
+  pickPortableFields,
+} from '@paperpin/protocol/note_fields';
 import uuid from 'react-native-uuid';
+
+import {hashText} from './text_hash';
 
 export const NOTE_DEFAULTS = {
   title: '',
@@ -27,10 +33,15 @@ export function getNoteHeading(note) {
   return note.title.trim() || firstLine.trim();
 }
 
+/** Reads `body`, because a synced note has no `plainText`. */
+export function getFullText(note) {
+  return `${note.title}\n${getPlainText(note.body)}`;
+}
+
 /** Returns the same id on every device for the same arguments. */
 export function deriveNoteId(noteId, seedText) {
-  // JSON escapes lone surrogates, on which the UTF-8 encoder of v5 throws.
-  return uuid.v5(JSON.stringify([noteId, seedText]), uuid.OID);
+  // uuid.v5 spreads its input as arguments, so long text overflows the stack.
+  return uuid.v5(`${noteId} ${hashText(seedText)}`, uuid.OID);
 }
 
 export function createLocalRecord(portableNote, localFields) {
@@ -74,13 +85,27 @@ export function applyNoteChanges(note, changes) {
   };
 }
 
+/** Holds enough of `note` to detect a later edit or restore, but no text. */
+export function createNoteDigest(note) {
+  return {textHash: hashText(getFullText(note)), deletedAt: note.deletedAt};
+}
+
 export function createTombstone(note, now) {
+  const base = getSyncBase(note);
   return {
     id: note.id,
     updatedAt: getNextUpdatedAt(note, now),
     purgedAt: now,
     syncVersion: note.syncVersion,
     dirty: true,
-    base: getSyncBase(note),
+    baseDigest: base && createNoteDigest(base),
+  };
+}
+
+export function createExpiry(note, now) {
+  return {
+    ...createTombstone(note, now),
+    purgedAt: EXPIRY_PURGED_AT,
+    baseDigest: undefined,
   };
 }

@@ -1,8 +1,13 @@
-import {isTombstone, pickPortableFields} from '@paperpin/protocol/note_fields';
+import {
+  isExpiry,
+  isTombstone,
+  pickPortableFields,
+} from '@paperpin/protocol/note_fields';
 
+import {findMergeBase, getTrustedBase} from './merge_base';
 import {mergeNotes} from './note_merge';
-import {createLocalRecord} from './note_records';
-import {getEditedFields, getMergeBase, rebaseRecord} from './sync_records';
+import {createLocalRecord, createNoteDigest, getFullText} from './note_records';
+import {markRecordClean, rebaseRecord} from './sync_records';
 
 /** A note's days in the Trash count from this device's clock. */
 function stampDeletion(note, local, now) {
@@ -27,36 +32,64 @@ function adoptRemote(local, remote, now) {
   return stampDeletion(note, local, now);
 }
 
-/** Returns `note`, for the Board, if it was edited or restored since `base`. */
-function recoverUnseenChange(base, note) {
-  const fields = getEditedFields(base, note);
-  const isEdited = fields.includes('title') || fields.includes('text');
-  const isRestored = fields.includes('deletedAt') && note.deletedAt === null;
-  return isEdited || isRestored ? {...note, deletedAt: null} : null;
+function isEditedOrRestored(note, baseDigest) {
+  return (
+    createNoteDigest(note).textHash !== baseDigest.textHash ||
+    (note.deletedAt === null && baseDigest.deletedAt !== null)
+  );
 }
 
-function reconcileRemotePurge({base, local, remote, now}) {
-  const record = adoptRemote(local, remote, now);
-  if (isTombstone(local)) {
-    return {record};
+/** Returns the version of `local` that must outlive a remote purge, or null. */
+function findSurvivingNote(local) {
+  if (!local.dirty) {
+    return null;
   }
-  const recoveredNote = base ? recoverUnseenChange(base, local) : local;
-  return {record, recoveredNote};
+  const base = getTrustedBase(local);
+  if (!base) {
+    return local;
+  }
+  return isEditedOrRestored(local, createNoteDigest(base))
+    ? {...local, deletedAt: null}
+    : null;
 }
 
-function reconcileLocalPurge({base, local, remote, now}) {
-  // Without a base, `remote` may or may not be the text that the user purged.
-  const recoveredNote = base
-    ? recoverUnseenChange(base, remote)
-    : {...remote, deletedAt: now};
-  return {record: rebaseRecord(local, remote), recoveredNote};
+/** The note stays in this device's Trash until it expires here too. */
+function reconcileRemoteExpiry(local, remote, now) {
+  if (findSurvivingNote(local)) {
+    return {record: rebaseRecord(local, remote)};
+  }
+  const trashedNote = {...local, deletedAt: local.deletedAt ?? now};
+  return {record: markRecordClean(trashedNote, remote)};
 }
 
-function reconcileNotes({base, local, remote, now}) {
+function reconcileLocalTombstone(local, remote, now) {
+  // No user chose an expiry, so any change on another device replaces it.
+  if (!local.dirty || isExpiry(local)) {
+    return {record: adoptRemote(local, remote, now)};
+  }
+  if (isTombstone(remote)) {
+    return isExpiry(remote)
+      ? {record: rebaseRecord(local, remote)}
+      : {record: adoptRemote(local, remote, now)};
+  }
+  const record = rebaseRecord(local, remote);
+  if (!local.baseDigest) {
+    // `remote` may or may not be the text that the user purged.
+    return {record, recoveredNote: {...remote, deletedAt: now}};
+  }
+  return isEditedOrRestored(remote, local.baseDigest)
+    ? {record, recoveredNote: {...remote, deletedAt: null}}
+    : {record};
+}
+
+function reconcileNotes(local, remote, now) {
+  const base = findMergeBase(local, remote);
   const {note, conflictingNote} = mergeNotes({base, local, remote});
   const record = rebaseRecord(stampDeletion(note, local, now), remote);
   // Text that the account already holds needs no consent.
-  const hasLocalEdit = getEditedFields(remote, note).length > 0;
+  const hasLocalEdit =
+    getFullText(note) !== getFullText(remote) ||
+    note.deletedAt !== remote.deletedAt;
   const uploadConsent = hasLocalEdit ? local.uploadConsent : undefined;
   return {record: {...record, uploadConsent}, conflictingNote};
 }
@@ -67,18 +100,23 @@ function reconcileNotes({base, local, remote, now}) {
  * when it lacks text that must survive, a `conflictingNote` or `recoveredNote`.
  */
 export function reconcileRecords({local, remote, isOwnUpload, now}) {
-  if (local && isOwnUpload) {
-    return {record: rebaseRecord(local, remote)};
-  }
-  if (!local?.dirty) {
+  if (!local) {
     return {record: adoptRemote(local, remote, now)};
   }
-  const base = getMergeBase(local);
-  if (isTombstone(remote)) {
-    return reconcileRemotePurge({base, local, remote, now});
+  if (isOwnUpload) {
+    return {record: rebaseRecord(local, remote)};
   }
   if (isTombstone(local)) {
-    return reconcileLocalPurge({base, local, remote, now});
+    return reconcileLocalTombstone(local, remote, now);
   }
-  return reconcileNotes({base, local, remote, now});
+  if (isExpiry(remote)) {
+    return reconcileRemoteExpiry(local, remote, now);
+  }
+  if (isTombstone(remote)) {
+    const recoveredNote = findSurvivingNote(local);
+    return {record: adoptRemote(local, remote, now), recoveredNote};
+  }
+  return local.dirty
+    ? reconcileNotes(local, remote, now)
+    : {record: adoptRemote(local, remote, now)};
 }

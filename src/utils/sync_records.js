@@ -1,11 +1,7 @@
-import {
-  getPlainText,
-  isTombstone,
-  pickPortableFields,
-} from '@paperpin/protocol/note_fields';
+import {isTombstone, pickPortableFields} from '@paperpin/protocol/note_fields';
 import isEqual from 'fast-deep-equal';
 
-import {isNoteEmpty} from './note_records';
+import {createNoteDigest, isNoteEmpty} from './note_records';
 
 /** `uploadConsent` is 'pending' or 'denied', and absent when none is needed. */
 export function isLocalOnly(record) {
@@ -23,7 +19,30 @@ export function isPendingUpload(record) {
 }
 
 function omitSyncBase(record) {
-  return {...record, base: undefined, unansweredFields: undefined};
+  return {
+    ...record,
+    base: undefined,
+    baseDigest: undefined,
+    unansweredUpload: undefined,
+  };
+}
+
+/** Returns `record` with nothing to upload over the server's version `synced`. */
+export function markRecordClean(record, synced) {
+  return {
+    ...omitSyncBase(record),
+    // The server refuses an upload that is older than its own version.
+    updatedAt: Math.max(record.updatedAt, synced.updatedAt),
+    syncVersion: synced.syncVersion,
+    dirty: false,
+  };
+}
+
+function createBaseFields(record, base) {
+  if (isTombstone(base)) {
+    return {};
+  }
+  return isTombstone(record) ? {baseDigest: createNoteDigest(base)} : {base};
 }
 
 /**
@@ -32,15 +51,17 @@ function omitSyncBase(record) {
  */
 export function rebaseRecord(record, synced) {
   const base = pickPortableFields(synced);
-  const rebasedRecord = {
-    ...omitSyncBase(record),
-    // The server refuses an upload that is older than its own version.
-    updatedAt: Math.max(record.updatedAt, synced.updatedAt),
-    syncVersion: synced.syncVersion,
-  };
-  return isEqual(pickPortableFields(rebasedRecord), base)
-    ? {...rebasedRecord, dirty: false}
-    : {...rebasedRecord, dirty: true, base};
+  const cleanRecord = markRecordClean(record, synced);
+  return isEqual(pickPortableFields(cleanRecord), base)
+    ? cleanRecord
+    : {...cleanRecord, ...createBaseFields(record, base), dirty: true};
+}
+
+/** Remembers the version that is about to be sent, until a reply rebases it. */
+export function markUploadUnanswered(record) {
+  return isTombstone(record)
+    ? record
+    : {...record, unansweredUpload: pickPortableFields(record)};
 }
 
 /** After a database restore, the server may hold any version or none. */
@@ -54,48 +75,4 @@ export function resetForNewAccount(record) {
   return isTombstone(record)
     ? {...resetRecord, dirty: false}
     : {...resetRecord, uploadConsent: 'pending'};
-}
-
-/** Compares the fields on which the survival of a note's text depends. */
-export function getEditedFields(base, note) {
-  const isEditedByField = {
-    title: note.title !== base.title,
-    text: getPlainText(note.body) !== getPlainText(base.body),
-    deletedAt: note.deletedAt !== base.deletedAt,
-  };
-  return Object.keys(isEditedByField).filter(field => isEditedByField[field]);
-}
-
-function hasNoteBase(record) {
-  return Boolean(record.base) && !isTombstone(record.base);
-}
-
-/** Records which edits are being uploaded. Returns `record` if none is new. */
-export function markUnansweredFields(record) {
-  if (isTombstone(record) || !hasNoteBase(record)) {
-    return record;
-  }
-  const {base, unansweredFields = []} = record;
-  const newFields = getEditedFields(base, record).filter(
-    field => !unansweredFields.includes(field),
-  );
-  return newFields.length > 0
-    ? {...record, unansweredFields: [...unansweredFields, ...newFields]}
-    : record;
-}
-
-/**
- * Returns the base of `record`, or null when it has none that a merge can
- * trust. An edit that was undone after an unanswered upload equals the base,
- * although the server may hold that edit.
- */
-export function getMergeBase(record) {
-  if (!hasNoteBase(record)) {
-    return null;
-  }
-  const {base, unansweredFields = []} = record;
-  const hasUndoneEdit = unansweredFields.some(
-    field => !getEditedFields(base, record).includes(field),
-  );
-  return hasUndoneEdit ? null : base;
 }

@@ -91,6 +91,12 @@ describe.each(['local', 'remote'])('mergeNotes when %s is later', laterSide => {
       buildChecklist(TEXTS, ['rice']),
       buildChecklist(TEXTS, ['eggs', 'rice']),
     ],
+    [
+      'toggles of different blocks after the same text edit',
+      buildChecklist(['tea', ...TEXTS], ['tea', 'eggs']),
+      buildChecklist(['tea', ...TEXTS], ['rice']),
+      buildChecklist(['tea', ...TEXTS], ['tea', 'eggs', 'rice']),
+    ],
   ])('combines %s', (_, earlierBody, laterBody, expected) => {
     const {note} = mergeChanges({body: earlierBody}, {body: laterBody});
 

@@ -2,7 +2,7 @@ import {getPlainText} from '@paperpin/protocol/note_fields';
 
 import {mergeNotes} from '../../utils/note_merge';
 import {getNextUpdatedAt, isNoteEmpty} from '../../utils/note_records';
-import {saveConflictedCopy, saveRecoveredNote} from '../sync/note_copies';
+import {saveConflictedCopies, saveRecoveredNotes} from '../sync/note_copies';
 
 /** A draft holds the fields of a note that the Editor's inputs change. */
 export function pickDraft({title, body}) {
@@ -21,7 +21,7 @@ function mergeDraft(root, storedNote, {baseDraft, draft}) {
     remote: storedNote,
   });
   if (conflictingNote) {
-    saveConflictedCopy(root, conflictingNote);
+    saveConflictedCopies(root, [conflictingNote]);
   }
   return pickDraft(note);
 }
@@ -35,8 +35,9 @@ export function writeDraft(root, {note, baseDraft, draft, loadedDraft}) {
   const storedNote = root.notes.getNote(note.id);
   if (!storedNote) {
     const updatedAt = getNextUpdatedAt(note, Date.now());
-    const recoveredNote = {...note, ...draft, updatedAt, deletedAt: null};
-    return saveRecoveredNote(root, recoveredNote);
+    const purgedNote = {...note, ...draft, updatedAt, deletedAt: null};
+    const [recoveredNote] = saveRecoveredNotes(root, [purgedNote]);
+    return recoveredNote;
   }
   const mergedDraft = mergeDraft(root, storedNote, {baseDraft, draft});
   return root.notes.updateNote(note.id, {

@@ -51,11 +51,11 @@ export const UploadQueueModel = types
       }
     },
 
+    /** Leaves rejected downloads counted: only a launch fetches them again. */
     requeueRejectedNotes() {
       const {notes} = getRoot(self);
       const records = [...self.rejectedIds].map(id => notes.getRecord(id));
-      self.rejectedIds.clear();
-      self.indexRecords(records.filter(Boolean));
+      self.indexRecords(records.filter(record => record?.dirty));
     },
 
     applyUploadConsent(isAllowed) {

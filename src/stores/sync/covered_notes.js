@@ -1,7 +1,4 @@
-import {findFreeSlot} from '../../utils/board_layout';
-
-// Each move scans the whole Board, so the count is bounded.
-const MAX_MOVE_COUNT = 50;
+import {placeNotes} from '../../utils/note_placement';
 
 function getPositionKey({x, y}) {
   return `${x},${y}`;
@@ -19,7 +16,5 @@ export function moveCoveredNotes(notes) {
   const coveredNotes = activeNotes.filter(
     note => note.syncVersion === 0 && syncedPositions.has(getPositionKey(note)),
   );
-  for (const {id, cardSize} of coveredNotes.slice(0, MAX_MOVE_COUNT)) {
-    notes.moveNotes([{id, ...findFreeSlot(notes.activeNotes, cardSize)}]);
-  }
+  notes.moveNotes(placeNotes(coveredNotes, activeNotes));
 }

@@ -1,33 +1,29 @@
-import {
-  getPlainText,
-  isTombstone,
-  pickPortableFields,
-} from '@paperpin/protocol/note_fields';
+import {isTombstone, pickPortableFields} from '@paperpin/protocol/note_fields';
 import {MAX_TITLE_LENGTH} from '@paperpin/protocol/note_limits';
 
-import {findFreeSlot} from '../../utils/board_layout';
 import {truncateText} from '../../utils/graphemes';
-import {createLocalRecord, deriveNoteId} from '../../utils/note_records';
+import {placeNotes} from '../../utils/note_placement';
+import {
+  createLocalRecord,
+  deriveNoteId,
+  getFullText,
+} from '../../utils/note_records';
 
 /** The id depends on the text, so a repeated merge adds no duplicate. */
 function deriveCopyId(notes, note) {
-  const id = deriveNoteId(note.id, `${note.title}\n${getPlainText(note.body)}`);
+  const id = deriveNoteId(note.id, getFullText(note));
   const record = notes.getRecord(id);
   const isPurged = record !== undefined && isTombstone(record);
   return isPurged ? deriveCopyId(notes, {...note, id}) : id;
 }
 
-function saveCopy(notes, note, changes) {
+function createCopy(notes, note, changes) {
   const id = deriveCopyId(notes, note);
-  if (!notes.getNote(id)) {
-    const fields = {...pickPortableFields(note), ...changes, id};
-    const localFields = {
-      deletionReceivedAt: fields.deletedAt === null ? undefined : Date.now(),
-      uploadConsent: notes.getRecord(note.id)?.uploadConsent,
-    };
-    notes.putRecords([createLocalRecord(fields, localFields)]);
-  }
-  return notes.getNote(id);
+  const fields = {...pickPortableFields(note), ...changes, id};
+  return createLocalRecord(fields, {
+    deletionReceivedAt: fields.deletedAt === null ? undefined : Date.now(),
+    uploadConsent: notes.getRecord(note.id)?.uploadConsent,
+  });
 }
 
 // The label follows the title, so the length limit never cuts the user's words.
@@ -39,19 +35,26 @@ function formatConflictedTitle(title, i18n) {
 }
 
 /**
- * Adds the `conflictingNote` of `mergeNotes` to the Board, in a free slot, and
- * returns the copy. Call it before saving the merged note, so that storage
- * holds the losing text at every moment.
+ * Adds a copy of each `conflictingNote` of `mergeNotes` to the Board. Call it
+ * before saving the merged notes, so that storage always holds the losing text.
  */
-export function saveConflictedCopy({notes, settings}, conflictingNote) {
-  return saveCopy(notes, conflictingNote, {
-    title: formatConflictedTitle(conflictingNote.title, settings.i18n),
-    ...findFreeSlot(notes.activeNotes, conflictingNote.cardSize),
-    deletedAt: null,
-  });
+export function saveConflictedCopies({notes, settings}, conflictingNotes) {
+  const copies = conflictingNotes
+    .map(note =>
+      createCopy(notes, note, {
+        title: formatConflictedTitle(note.title, settings.i18n),
+        deletedAt: null,
+      }),
+    )
+    .filter(copy => !notes.getNote(copy.id));
+  if (copies.length > 0) {
+    notes.putRecords(placeNotes(copies, notes.activeNotes));
+  }
 }
 
-/** Saves `note`, whose own id has been purged, as a new note and returns it. */
-export function saveRecoveredNote({notes}, note) {
-  return saveCopy(notes, note, {});
+/** Saves each of `purgedNotes` under a new id. Returns the stored notes. */
+export function saveRecoveredNotes({notes}, purgedNotes) {
+  const copies = purgedNotes.map(note => createCopy(notes, note));
+  notes.putRecords(copies.filter(copy => !notes.getNote(copy.id)));
+  return copies.map(copy => notes.getNote(copy.id));
 }

@@ -3,37 +3,47 @@ import {syncedNoteSchema} from '@paperpin/protocol/sync_schema';
 import {reconcileRecords} from '../../utils/sync_reconciliation';
 import {resetForNewEpoch} from '../../utils/sync_records';
 import {moveCoveredNotes} from './covered_notes';
-import {saveConflictedCopy, saveRecoveredNote} from './note_copies';
+import {saveConflictedCopies, saveRecoveredNotes} from './note_copies';
 
-/** Saves the copy that `remote` requires, if any. Returns the record to store. */
-function reconcileRemoteRecord(root, remote) {
-  const {record, conflictingNote, recoveredNote} = reconcileRecords({
-    local: root.notes.getRecord(remote.id),
-    remote,
-    isOwnUpload: root.sync.state.deviceIds.includes(remote.deviceId),
-    now: Date.now(),
-  });
-  if (conflictingNote) {
-    saveConflictedCopy(root, conflictingNote);
-  }
-  if (recoveredNote) {
-    saveRecoveredNote(root, recoveredNote);
-  }
-  return record;
+/** Returns the valid records of `entries`, and counts the others as rejected. */
+export function parseRemoteRecords({sync}, entries) {
+  const records = entries.map(entry => syncedNoteSchema.safeParse(entry).data);
+  const invalidEntries = entries.filter((_, index) => !records[index]);
+  sync.rejectNotes(invalidEntries.map(entry => entry?.id));
+  return records.filter(Boolean);
 }
 
 /** Synchronous, so no edit can fall between reading a note and replacing it. */
 export function applyRemoteRecords(root, remoteRecords) {
-  const records = [];
-  for (const remoteRecord of remoteRecords) {
-    const {data: remote} = syncedNoteSchema.safeParse(remoteRecord);
-    if (remote) {
-      records.push(reconcileRemoteRecord(root, remote));
-    } else {
-      root.sync.rejectNotes([remoteRecord?.id]);
-    }
+  const {notes, sync} = root;
+  const results = remoteRecords.map(remote =>
+    reconcileRecords({
+      local: notes.getRecord(remote.id),
+      remote,
+      isOwnUpload: sync.state.deviceIds.includes(remote.deviceId),
+      now: Date.now(),
+    }),
+  );
+  const collectValues = key => results.flatMap(result => result[key] ?? []);
+  saveRecoveredNotes(root, collectValues('recoveredNote'));
+  saveConflictedCopies(root, collectValues('conflictingNote'));
+  notes.putRecords(collectValues('record'));
+}
+
+async function applyPage(session, page) {
+  const {notes, sync} = session.root;
+  const records = parseRemoteRecords(session.root, page.notes);
+  // A pull from `retryCursor` repeats versions that this device has applied.
+  const newRecords = records.filter(
+    ({id, syncVersion}) => notes.getRecord(id)?.syncVersion !== syncVersion,
+  );
+  applyRemoteRecords(session.root, newRecords);
+
+  const changes = {cursor: page.syncVersion, syncEpoch: page.syncEpoch};
+  if (records.length < page.notes.length) {
+    changes.retryCursor = sync.state.retryCursor ?? sync.state.cursor;
   }
-  root.notes.putRecords(records);
+  await session.saveState(changes);
 }
 
 export async function pullNotes(session) {
@@ -46,14 +56,14 @@ export async function pullNotes(session) {
     const page = await session.fetchNotes(cursor);
     if (syncEpoch !== null && page.syncEpoch !== syncEpoch) {
       notes.putRecords(notes.getAllRecords().map(resetForNewEpoch));
-      await session.saveState({cursor: 0, syncEpoch: page.syncEpoch});
+      await session.saveState({
+        cursor: 0,
+        retryCursor: null,
+        syncEpoch: page.syncEpoch,
+      });
       continue;
     }
-    applyRemoteRecords(session.root, page.notes);
-    await session.saveState({
-      cursor: page.syncVersion,
-      syncEpoch: page.syncEpoch,
-    });
+    await applyPage(session, page);
     completedCount += page.notes.length;
     hasMore = page.hasMore;
     sync.setProgress(hasMore ? {completedCount, totalCount: null} : null);

@@ -8,7 +8,7 @@ import uuid from 'react-native-uuid';
 import {splitIntoBatches} from '../../utils/batches';
 import {
   isPendingUpload,
-  markUnansweredFields,
+  markUploadUnanswered,
   rebaseRecord,
 } from '../../utils/sync_records';
 import {
@@ -17,7 +17,7 @@ import {
   planUploadRetry,
   splitByByteLength,
 } from '../../utils/sync_uploads';
-import {applyRemoteRecords} from './note_pull';
+import {applyRemoteRecords, parseRemoteRecords} from './note_pull';
 
 const MAX_DEVICE_ID_COUNT = 20;
 // A full batch on a slow connection would time out on every retry.
@@ -40,10 +40,8 @@ async function prepareUploads(session, noteIds) {
   const records = noteIds
     .map(id => notes.getRecord(id))
     .filter(isPendingUpload)
-    .map(markUnansweredFields);
-  notes.putRecords(
-    records.filter(record => record !== notes.getRecord(record.id)),
-  );
+    .map(markUploadUnanswered);
+  notes.putRecords(records);
 
   const deviceId = await createDeviceId(session);
   const uploads = [];
@@ -73,7 +71,7 @@ async function applyResults(session, uploads, results) {
     }
   });
   notes.putRecords(acceptedRecords);
-  applyRemoteRecords(session.root, conflicts);
+  applyRemoteRecords(session.root, parseRemoteRecords(session.root, conflicts));
   await session.saveState({
     cursor: getCursorAfterUpload(sync.state.cursor, results),
   });

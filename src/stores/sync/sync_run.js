@@ -18,6 +18,16 @@ async function switchAccount(session) {
   await session.saveState({...INITIAL_SYNC_STATE, userId: account.userId});
 }
 
+/** An app update may accept the notes that the previous launch skipped. */
+async function rewindCursorOnce(session) {
+  const {sync} = session.root;
+  const {retryCursor} = sync.state;
+  if (!sync.isCursorRewound && retryCursor !== null) {
+    await session.saveState({cursor: retryCursor, retryCursor: null});
+  }
+  sync.markCursorRewound();
+}
+
 /** Pulls, merges and uploads, again while another device writes in between. */
 export async function runSync(session) {
   const {account, sync} = session.root;
@@ -25,6 +35,7 @@ export async function runSync(session) {
   if (sync.state.userId !== account.userId) {
     await switchAccount(session);
   }
+  await rewindCursorOnce(session);
   await session.mergeToggles();
 
   for (let round = 0; round < MAX_ROUND_COUNT; round++) {

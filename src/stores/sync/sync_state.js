@@ -7,6 +7,8 @@ const syncStateSchema = z.object({
   userId: z.string().nullable().default(null),
   syncEpoch: z.string().nullable().default(null),
   cursor: z.int().min(0).default(0),
+  // The cursor before the first pulled note that failed the schema.
+  retryCursor: z.int().min(0).nullable().default(null),
   // The deviceId of each recent upload, oldest first.
   deviceIds: z.array(z.string()).default([]),
   lastSyncAt: z.number().nullable().default(null),

@@ -1,14 +1,19 @@
-import {saveConflictedCopy} from '../../../src/stores/sync/note_copies';
+import {saveConflictedCopies} from '../../../src/stores/sync/note_copies';
 import {createTestStore} from '../../support/create_test_store';
 import {buildShoppingNote} from '../../support/sync_devices';
 
-describe('saveConflictedCopy', () => {
+describe('saveConflictedCopies', () => {
   const note = buildShoppingNote();
   let store;
 
   beforeEach(async () => {
     ({store} = await createTestStore({notes: [note]}));
   });
+
+  function saveCopy(conflictingNote) {
+    saveConflictedCopies(store, [conflictingNote]);
+    return store.notes.activeNotes.find(({id}) => id !== note.id);
+  }
 
   it.each([
     ['a title', 'Shop', 'Shop (conflicted copy)'],
@@ -20,37 +25,37 @@ describe('saveConflictedCopy', () => {
     ],
     ['the longest title', 'a'.repeat(100), 'a'.repeat(100)],
   ])('titles the copy of a note with %s', (_, title, expected) => {
-    expect(saveConflictedCopy(store, {...note, title}).title).toBe(expected);
+    expect(saveCopy({...note, title}).title).toBe(expected);
   });
 
   it('translates the title', async () => {
     await store.settings.updateSettings({selectedLanguage: 'ko'});
 
-    expect(saveConflictedCopy(store, note).title).toBe('Shop (충돌 사본)');
+    expect(saveCopy(note).title).toBe('Shop (충돌 사본)');
   });
 
   it('puts the copy of a trashed version in a free Board slot', () => {
-    const copy = saveConflictedCopy(store, {...note, deletedAt: 1});
+    const copy = saveCopy({...note, deletedAt: 1});
 
     expect(copy).toMatchObject({x: 201, y: 16, deletedAt: null});
   });
 
   it('adds no duplicate for the same text', () => {
-    saveConflictedCopy(store, note);
-    saveConflictedCopy(store, note);
+    saveCopy(note);
+    saveCopy(note);
 
     expect(store.notes.noteCount).toBe(2);
   });
 
   it('adds another copy when the first was purged', () => {
-    store.notes.purgeNotes([saveConflictedCopy(store, note).id]);
+    store.notes.purgeNotes([saveCopy(note).id]);
 
-    expect(saveConflictedCopy(store, note).plainText).toBe('milk\neggs');
+    expect(saveCopy(note).plainText).toBe('milk\neggs');
   });
 
   it('keeps the copy of a local-only note on the device', () => {
     store.notes.updateLocalFields(note.id, {uploadConsent: 'denied'});
 
-    expect(saveConflictedCopy(store, note).uploadConsent).toBe('denied');
+    expect(saveCopy(note).uploadConsent).toBe('denied');
   });
 });

@@ -67,10 +67,18 @@ describe('a purged note', () => {
     expect(JSON.stringify(storedNotes)).not.toContain('milk');
   });
 
-  it('leaves no text in storage after its upload', async () => {
-    deviceA.store.notes.purgeNotes([NOTE_ID]);
+  it('leaves no text in storage before its upload', async () => {
+    await deviceA.store.notes.purgeNotes([NOTE_ID]);
 
-    await syncDevices(deviceA);
+    expect([...deviceA.storage.values.values()].join()).not.toContain('milk');
+  });
+
+  it('leaves no text in storage after a merge', async () => {
+    toggleBlock(deviceB, 0);
+    deviceA.store.notes.purgeNotes([NOTE_ID]);
+    deviceA.syncApi.dropNextReply();
+
+    await syncDevices(deviceB, deviceA);
 
     expect([...deviceA.storage.values.values()].join()).not.toContain('milk');
   });

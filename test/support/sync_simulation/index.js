@@ -1,4 +1,8 @@
-import {isTombstone, pickPortableFields} from '@paperpin/protocol/note_fields';
+import {
+  isExpiry,
+  isTombstone,
+  pickPortableFields,
+} from '@paperpin/protocol/note_fields';
 import fc from 'fast-check';
 
 import {DAY_MS, HOUR_MS, SECOND_MS} from '../../../src/utils/durations';
@@ -43,6 +47,15 @@ function getNotesById(records) {
   return Object.fromEntries(
     notes.map(note => [note.id, pickPortableFields(note)]),
   );
+}
+
+/** Omits the notes that stay in the Trash after another device's expiry. */
+function getSyncedRecords({notes}, serverRecords) {
+  const expiredIds = serverRecords.filter(isExpiry).map(({id}) => id);
+  return [
+    ...notes.activeNotes,
+    ...notes.trashedNotes.filter(({id}) => !expiredIds.includes(id)),
+  ];
 }
 
 function selectNote({notes}, actionName, number) {
@@ -110,13 +123,12 @@ export async function runSimulation({seed, deviceCount, hasRestores}) {
     }
   }
 
-  const serverNotes = getNotesById(
-    await server.getStoredNotes(CREDENTIALS.email),
-  );
+  const serverRecords = await server.getStoredNotes(CREDENTIALS.email);
+  const serverNotes = getNotesById(serverRecords);
   return {
     serverNotes,
     deviceNotes: devices.map(({store}) =>
-      getNotesById(store.notes.getAllRecords()),
+      getNotesById(getSyncedRecords(store, serverRecords)),
     ),
     missingTokens: tokens.findMissingTokens(serverNotes),
     uploadedTitles: devices

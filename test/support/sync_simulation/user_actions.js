@@ -1,4 +1,6 @@
 import {arrangeNotes} from '../../../src/utils/board_layout';
+import {DAY_MS} from '../../../src/utils/durations';
+import {getFullText} from '../../../src/utils/note_records';
 import {buildChecklist} from '../../fakes/note_builders';
 import {appendDraftBlock, toggleBlock} from '../sync_devices';
 
@@ -65,6 +67,12 @@ export const BOARD_ACTIONS = {
   arrangeNotes({device}) {
     const {notes} = device.store;
     notes.moveNotes(arrangeNotes(notes.activeNotes));
+  },
+  expireTrash({device, tokens}) {
+    const {notes} = device.store;
+    tokens.markRemoved(notes.trashedNotes.map(getFullText));
+    jest.setSystemTime(Date.now() + 31 * DAY_MS);
+    notes.purgeExpiredNotes();
   },
   flushDraft({device}) {
     return device.store.editor.flushDraft();
