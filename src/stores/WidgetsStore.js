@@ -66,7 +66,7 @@ export const WidgetsStore = PublishedNotesModel.named('WidgetsStore')
       },
 
       async mergeToggles() {
-        if (!self.isStarted) {
+        if (root.notes.loadState !== 'loaded') {
           return;
         }
         try {

@@ -1,6 +1,9 @@
 import {getWidgetState} from '../../dev/preview/home_screen/widget_state';
+import {createRootStore} from '../../src/components/app/app_store';
 import {buildChecklist} from '../fakes/note_builders';
+import {createTestServices, trackTestStore} from '../support/create_test_store';
 import {
+  buildGroceryNote,
   createWidgetTestStore,
   getCheckedStates,
   NOTE_ID,
@@ -20,6 +23,18 @@ describe('merging toggles', () => {
     writeToggle(context.widgetStorage);
 
     const {store} = await restartWidgetTestStore(context);
+
+    expect(getStoredStates(store)).toEqual([false, true]);
+  });
+
+  it('checks the line before the bindings have loaded', async () => {
+    const services = await createTestServices({notes: [buildGroceryNote()]});
+    writeToggle(services.widgetStorage);
+    const store = createRootStore(services);
+    trackTestStore(store);
+    await store.notes.loadRecords();
+
+    await store.widgets.mergeToggles();
 
     expect(getStoredStates(store)).toEqual([false, true]);
   });

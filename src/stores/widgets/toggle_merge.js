@@ -41,7 +41,7 @@ function saveToggles(notes, note, toggles) {
  */
 export async function mergeToggleFiles(root, publisher) {
   const {widgetStorage} = getEnv(root);
-  const {notes} = root;
+  const {notes, widgets} = root;
   const toggles = await readToggles(widgetStorage);
   if (toggles.length === 0) {
     return;
@@ -54,7 +54,8 @@ export async function mergeToggleFiles(root, publisher) {
     }
   }
   const isStored = await notes.flushWrites();
-  if (isStored && (await publisher.publishSnapshots())) {
+  // A link at launch merges before the bindings, which publishing needs, are known.
+  if (isStored && widgets.isStarted && (await publisher.publishSnapshots())) {
     for (const {name} of toggles) {
       await widgetStorage.removeFile(getTogglePath(name));
     }
