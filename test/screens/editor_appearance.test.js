@@ -23,6 +23,25 @@ it('applies a style change at once', async () => {
   expect(screen.getByTestId('body-input')).toHaveStyle({fontSize: 32});
 });
 
+// The native input resets its text to defaultValue when its style changes.
+it('keeps an edited title through a style change', async () => {
+  const {note, store} = await renderEditor({title: 'Shop'});
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Shopping');
+
+  await act(async () => store.notes.updateNote(note.id, {textSize: 32}));
+
+  expect(screen.getByLabelText('Title')).toHaveProp('defaultValue', 'Shopping');
+});
+
+it('does not write to the title input for a keystroke', async () => {
+  await renderEditor({title: 'Shop'});
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Shopping');
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText('Title')).toHaveProp('defaultValue', 'Shop');
+});
+
 it('does not render the paper for a keystroke or its autosave', async () => {
   await renderEditor();
   const viewport = screen.getByTestId('editor-viewport');
