@@ -24,7 +24,8 @@ export const AppProviders = observer(function AppProviders({
       style={[styles.root, {backgroundColor: colors.board}]}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider>
-        <KeyboardProvider>
+        {/* Preloading can flash the keyboard at launch on iOS. */}
+        <KeyboardProvider preload={false}>
           <StoreContext value={store}>
             <I18nextProvider i18n={store.settings.i18n}>
               <ErrorBoundary onError={store.suspendApp}>
