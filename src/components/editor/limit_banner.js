@@ -5,9 +5,8 @@ import {
 } from '@paperpin/protocol/note_limits';
 import Info from 'lucide-react-native/icons/info';
 import {observer} from 'mobx-react';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {SPACING} from '../../theme/metrics';
 import {Banner} from '../controls/banner';
@@ -23,22 +22,15 @@ const MESSAGES = {
 export const LimitBanner = observer(function LimitBanner() {
   const {editor} = useStore();
   const {t} = useTranslation();
-  const {key, limit} = MESSAGES[editor.exceededLimit] ?? {};
-  const message = key && t(key, {limit});
 
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
-
-  if (!message) {
+  if (editor.exceededLimit === null) {
     return null;
   }
+  const {key, limit} = MESSAGES[editor.exceededLimit];
   return (
     <Banner
       icon={Info}
-      message={message}
+      message={t(key, {limit})}
       actionLabel={t('common.close')}
       onAction={() => editor.clearExceededLimit()}
       style={styles.banner}
