@@ -66,3 +66,12 @@ it('opens a new note for app://new', async () => {
 
   expect(await screen.findByTestId('editor-viewport')).toBeOnTheScreen();
 });
+
+it('shows the toast in a language chosen since launch', async () => {
+  const {links, store, toast} = await renderApp();
+  await act(() => store.settings.updateSettings({selectedLanguage: 'ko'}));
+
+  await act(async () => links.emitUrl('app://note/unknown'));
+
+  expect(toast.messages).toEqual([expect.stringContaining('메모')]);
+});

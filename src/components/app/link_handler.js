@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {observer} from 'mobx-react';
+import {reaction} from 'mobx';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SheetManager} from 'react-native-actions-sheet';
@@ -8,15 +8,16 @@ import {useOpenNewNote} from '../hooks/use_open_new_note';
 import {useServices} from '../hooks/use_services';
 import {useStore} from '../hooks/use_store';
 
-/** Navigates to the pending deep link. Mount it once navigation is ready. */
-export const LinkHandler = observer(function LinkHandler() {
+/**
+ * Navigates to the pending deep link. Mount it once navigation is ready. It is
+ * not an `observer`: React 19.2 never updates an Effect Event inside `memo`.
+ */
+export function LinkHandler() {
   const navigation = useNavigation();
   const store = useStore();
   const {toast} = useServices();
   const openNewNote = useOpenNewNote();
   const {t} = useTranslation();
-  const {pendingLink} = store.links;
-  const hasLoadedNotes = store.notes.loadState === 'loaded';
 
   function showOverBoard(routes) {
     const [boardRoute] = navigation.getRootState().routes;
@@ -54,12 +55,20 @@ export const LinkHandler = observer(function LinkHandler() {
     }
   });
 
-  useEffect(() => {
-    if (pendingLink && hasLoadedNotes) {
-      store.links.clearPendingLink();
-      openLink(pendingLink);
-    }
-  }, [pendingLink, hasLoadedNotes, store]);
+  useEffect(
+    () =>
+      reaction(
+        () => store.notes.loadState === 'loaded' && store.links.pendingLink,
+        link => {
+          if (link) {
+            store.links.clearPendingLink();
+            openLink(link);
+          }
+        },
+        {fireImmediately: true},
+      ),
+    [store],
+  );
 
   return null;
-});
+}
