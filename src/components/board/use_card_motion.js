@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import {Platform} from 'react-native';
 import {
   Easing,
   useAnimatedStyle,
@@ -9,6 +10,8 @@ import {
 import {getRotationDegrees} from '../../utils/board_geometry';
 
 export const MOVE_TIMING = {duration: 360, easing: Easing.out(Easing.cubic)};
+// A new zIndex reattaches the other cards, and Android redraws a reattached SVG.
+const DEPTH_PROPERTY = Platform.OS === 'android' ? 'elevation' : 'zIndex';
 
 function useTransitionValue(targetValue) {
   const sharedValue = useSharedValue(targetValue);
@@ -27,7 +30,8 @@ export function useCardMotion(card, scale) {
   const isDragging = useSharedValue(false);
 
   const animatedStyle = useAnimatedStyle(() => ({
-    zIndex: isDragging.get() ? 1 : 0,
+    // The zoom keeps a dropped card in front until React has reordered it.
+    [DEPTH_PROPERTY]: isDragging.get() || zoom.get() > 1 ? 1 : 0,
     transform: [
       {translateX: x.get() * scale},
       {translateY: y.get() * scale},
