@@ -154,3 +154,16 @@ describe('a deletion on another device', () => {
     expect(toast.messages).toEqual(['Note was deleted']);
   });
 });
+
+it('updates the card that a back swipe starts to uncover', async () => {
+  await renderEditor({title: 'Shop'});
+  await enterBodyHtml('<p>milk</p>');
+  const card = screen.getByTestId('board-card', {includeHiddenElements: true});
+
+  await act(async () => {
+    fireEvent(screen.getByTestId('editor-viewport'), 'willDisappear');
+    fireEvent(card, 'willAppear');
+  });
+
+  expect(card).toHaveProp('aria-label', 'Shop. milk');
+});

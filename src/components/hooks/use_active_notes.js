@@ -1,5 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 
 import {useStore} from './use_store';
 
@@ -10,11 +10,24 @@ import {useStore} from './use_store';
  */
 export function useActiveNotes() {
   const {notes} = useStore();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const activeNotesRef = useRef(null);
+  const [lastNotes, setLastNotes] = useState(() => notes.activeNotes);
 
-  if (isFocused || activeNotesRef.current === null) {
-    activeNotesRef.current = notes.activeNotes;
+  useEffect(
+    () =>
+      // The iOS back swipe uncovers a screen before it gets the focus.
+      navigation.addListener('transitionStart', event => {
+        if (!event.data.closing) {
+          setLastNotes(notes.activeNotes);
+        }
+      }),
+    [navigation, notes],
+  );
+
+  const activeNotes = isFocused ? notes.activeNotes : lastNotes;
+  if (activeNotes !== lastNotes) {
+    setLastNotes(activeNotes);
   }
-  return activeNotesRef.current;
+  return activeNotes;
 }
