@@ -43,6 +43,27 @@ export function mapCaretOffset({
   return Math.max(start, offset - removed.length) + inserted.length;
 }
 
+function isEmptyCheckBlock(block) {
+  return block?.type === 'check' && block.runs.length === 0;
+}
+
+/**
+ * Returns `richDoc` without the block at the caret's `offset`, if that is what
+ * Return adds to an empty check block: a second one. Otherwise returns null.
+ */
+export function removeRepeatedEmptyCheckBlock(richDoc, offset) {
+  const {blocks} = richDoc;
+  const text = getPlainText(richDoc);
+  const caretIndex = text.slice(0, offset).split('\n').length - 1;
+  const isRepeated =
+    offset <= text.length &&
+    isEmptyCheckBlock(blocks[caretIndex]) &&
+    isEmptyCheckBlock(blocks[caretIndex - 1]);
+  return isRepeated
+    ? {blocks: blocks.filter((_, index) => index !== caretIndex)}
+    : null;
+}
+
 /** Appends the trailing empty paragraphs that a caret at `offset` is in. */
 export function padToOffset(richDoc, offset) {
   const length = Math.max(0, offset - getPlainText(richDoc).length);

@@ -73,6 +73,23 @@ test('redo after two undos gives the text after one undo', async ({page}) => {
   await expectBlockTexts(page, ['one two\u00A0']);
 });
 
+test('Return on an empty checklist line ends the list', async ({page}) => {
+  await openStoredNote(
+    page,
+    buildNote({body: buildChecklist(['milk', '', 'eggs'])}),
+  );
+  await getBodyBlocks(page).nth(1).click();
+  await expect(getFormatButton(page, 'Checklist')).toBeChecked();
+
+  await page.keyboard.press('Enter');
+  await page.keyboard.insertText('Later');
+
+  await expectStoredNote(page, {
+    plainText: 'milk\nLater\neggs',
+    body: {blocks: [{type: 'check'}, {type: 'paragraph'}, {type: 'check'}]},
+  });
+});
+
 test('a formatted checklist is saved as typed', async ({page}) => {
   await openNewNote(page);
   await getTitleInput(page).click();

@@ -46,6 +46,7 @@ function createNativeInput(propsRef) {
       }
     },
     emitFocus: isFocused => emitEvent(isFocused ? 'onFocus' : 'onBlur', {}),
+    pressKey: key => emitEvent('onKeyPress', {key}),
     moveCaret: offset =>
       emitEvent('onChangeSelection', {start: offset, end: offset}),
     emitFormatState(activeIds, alignment = 'auto') {

@@ -63,6 +63,7 @@ export function BodyInput({appearance}) {
       onChangeHtml={controller.handleChangeHtml}
       onChangeSelection={controller.handleChangeSelection}
       onChangeState={controller.handleChangeState}
+      onKeyPress={controller.handleKeyPress}
       onFocus={controller.handleFocus}
       onBlur={controller.handleBlur}
     />

@@ -5,6 +5,7 @@ import {
   getPlainTextOffset,
   mapCaretOffset,
   padToOffset,
+  removeRepeatedEmptyCheckBlock,
 } from '../../utils/rich_doc_caret';
 import {serializeRichDoc} from '../../utils/rich_doc_html';
 import {createIncrementalParser} from '../../utils/rich_doc_parser';
@@ -138,6 +139,23 @@ export function createBodyInputController({
     inputRef.current.setSelection(offset, offset);
   }
 
+  // Return on an empty check block ends the checklist; the input would extend it.
+  async function handleKeyPress({nativeEvent: {key}}) {
+    if (key !== 'Enter' || !editor.formatState?.checkboxList.isActive) {
+      return;
+    }
+    // The edit's events can follow the key's, but precede the result of a read.
+    await readInput();
+    const offset = getCaretOffset();
+    const body = removeRepeatedEmptyCheckBlock(state.body, offset);
+    if (body && inputRef.current) {
+      // Android drops a trailing empty paragraph from a value, so it is toggled.
+      setInputValue(body);
+      inputRef.current.setSelection(offset - 1, offset - 1);
+      inputRef.current.toggleCheckboxList(false);
+    }
+  }
+
   // The input loses its alignment when emptied, and keeps it in a new checklist.
   function alignCaretBlock() {
     const {alignment = 'auto', checkboxList} = editor.formatState ?? {};
@@ -171,6 +189,7 @@ export function createBodyInputController({
     initialHtml,
     handleChangeHtml,
     handleChangeSelection,
+    handleKeyPress,
     handleChangeState({nativeEvent}) {
       editor.setFormatState(nativeEvent);
       scheduleSettle();
