@@ -17,6 +17,8 @@ const HIDDEN_TAG_PATTERN = /^(script|style|title)$/;
 const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 // NUL, the inputs' zero-width anchor and their image placeholder.
 const INVISIBLE_CHARACTER_PATTERN = /[\0\u200B\uFFFC]/g;
+// Code points from 1,000 to 999,999, none of which is markup.
+const CHARACTER_REFERENCES_PATTERN = /(?:&#[1-9]\d{3,5};){1,100}/g;
 
 function startBlock(state) {
   const isCheck = state.isChecklist && state.openTags.includes('li');
@@ -137,6 +139,14 @@ export function createRichDoc(blocks) {
   return {blocks: blocks.slice(0, lastIndex + 1)};
 }
 
+// Android writes each CJK character as a numeric reference, which htmlparser2
+// decodes several times slower than this.
+function decodeCharacterReferences(html) {
+  return html.replace(CHARACTER_REFERENCES_PATTERN, references =>
+    String.fromCodePoint(...references.match(/\d+/g)),
+  );
+}
+
 /**
  * Returns a parser for successive values of one input, whose HTML is a flat
  * list of blocks. It parses only the blocks that differ from the previous value
@@ -156,7 +166,7 @@ export function createIncrementalParser() {
       const fragmentHtml = listStartTag + part;
       const fragment =
         previousFragmentsByHtml.get(fragmentHtml) ??
-        parseHtmlFragment(fragmentHtml);
+        parseHtmlFragment(decodeCharacterReferences(fragmentHtml));
       fragmentsByHtml.set(fragmentHtml, fragment);
       fragment.blocks.forEach(block => blocks.push(block));
       hasUnsupportedMarkup ||= fragment.hasUnsupportedMarkup;

@@ -43,3 +43,16 @@ it.each([
     expected,
   );
 });
+
+it.each([
+  ['&#54620;&#44544; &#128512;', '한글 😀'],
+  ['&#60;b&#62;&#0060;i&#0062;', '<b><i>'],
+  ['&amp;#54620;', '&#54620;'],
+  ['&#9999999;', '\uFFFD'],
+])('decodes the character references in %j', (html, expectedText) => {
+  const parseInputHtml = createIncrementalParser();
+
+  expect(parseInputHtml(`<p>${html}</p>`).richDoc.blocks).toEqual([
+    buildParagraph(expectedText),
+  ]);
+});

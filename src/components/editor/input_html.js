@@ -20,6 +20,8 @@ export function readInputHtml(input) {
 
 /** On Android, pasted lines share the checkbox or alignment of the first. */
 export function isStyledMultilinePaste({previousBody, body, html}) {
-  const {inserted} = findBodyChange(previousBody, body);
-  return inserted.trim().includes('\n') && BLOCK_STYLE_PATTERN.test(html);
+  return (
+    BLOCK_STYLE_PATTERN.test(html) &&
+    findBodyChange(previousBody, body).inserted.trim().includes('\n')
+  );
 }
