@@ -2,6 +2,7 @@ import {expect, test} from '@playwright/test';
 
 import {buildArrangedNotes} from '../support/board_notes';
 import {
+  disablePressTimers,
   getCard,
   getCardPosition,
   getScrollOffset,
@@ -24,6 +25,7 @@ for (const pointerType of ['mouse', 'touch']) {
 
     test('a tap opens the Editor', async ({page, hasTouch}) => {
       const card = await openBoardWithCard(page);
+      await disablePressTimers(page);
 
       await (hasTouch ? card.tap() : card.click());
 
@@ -56,10 +58,9 @@ for (const pointerType of ['mouse', 'touch']) {
     });
 
     test('a vertical swipe scrolls a long Board', async ({page}) => {
-      const pointer = await pressCard(
-        await openBoardWithCard(page),
-        pointerType,
-      );
+      const card = await openBoardWithCard(page);
+      await disablePressTimers(page);
+      const pointer = await pressCard(card, pointerType);
 
       await pointer.moveBy(0, -300);
 

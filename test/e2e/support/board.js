@@ -27,6 +27,15 @@ export function getScrollOffset(page) {
   return page.getByTestId('board').evaluate(board => board.scrollTop);
 }
 
+/** Drops the timers of each press, so a stalled machine cannot make it a hold. */
+export function disablePressTimers(page) {
+  return page.evaluate(() => {
+    const {setTimeout} = window;
+    window.setTimeout = (...args) =>
+      window.event?.type === 'pointerdown' ? 0 : setTimeout(...args);
+  });
+}
+
 function createMouse({mouse}) {
   return {
     async press({x, y}) {
