@@ -21,6 +21,8 @@ export function createPreviewAppState() {
   document.addEventListener('visibilitychange', () =>
     appState.setActive(!document.hidden),
   );
+  // On a reload, visibilitychange is too late for IndexedDB to store the draft.
+  window.addEventListener('beforeunload', () => appState.setActive(false));
   return appState;
 }
 
