@@ -3,6 +3,8 @@
 import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
+import {DomUtils, parseDocument} from 'htmlparser2';
+
 const OUTPUT_PATH = 'assets/licenses.json';
 const PACKAGE_DIRECTORY_PATTERN = /.*node_modules\/(@[^/]+\/)?[^/]+/;
 
@@ -16,9 +18,17 @@ function listPackageDirectories(platform) {
     .filter(Boolean);
 }
 
+// Some licences are Markdown, with headings and character references.
+function readPlainText(filePath) {
+  const markup = readFileSync(filePath, 'utf8')
+    .replaceAll('<', '&lt;')
+    .replace(/^#+ |\b_|_\b/gm, '');
+  return DomUtils.textContent(parseDocument(markup));
+}
+
 // Licence files are wrapped for 80 columns, which is ragged on a phone.
 function readParagraphs(filePath) {
-  return readFileSync(filePath, 'utf8')
+  return readPlainText(filePath)
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/[-=]{4,}|\s+/g, ' ').trim())
