@@ -1,9 +1,6 @@
-import {getEnv} from 'mobx-state-tree';
-
 import {truncateText} from '../../utils/graphemes';
 import {getNoteHeading} from '../../utils/note_records';
 import {getTextColor} from '../../utils/paper_colors';
-import {getAppearanceHash} from '../../utils/widget_images';
 
 const MAX_PICKER_TEXT_LENGTH = 60;
 
@@ -60,27 +57,5 @@ export function createNoteFields(note, theme) {
     paperColor: note.colorHex,
     textColor: getTextColor(theme, note.colorHex),
     appliedToggleNames: note.appliedToggleNames ?? [],
-  };
-}
-
-/**
- * Returns `getSnapshot(note)`, which gives `{hash, pickerRow, fileFields}`.
- * Records are immutable, so an autosave derives them only for the changed note.
- */
-export function createSnapshotCache(root) {
-  const {getPaperTheme} = getEnv(root);
-  const snapshotsByNote = new WeakMap();
-
-  return function getSnapshot(note) {
-    const {language, i18n} = root.settings;
-    if (snapshotsByNote.get(note)?.language !== language) {
-      snapshotsByNote.set(note, {
-        language,
-        hash: getAppearanceHash(note, language),
-        pickerRow: createPickerRow(note, i18n.getFixedT(language)),
-        fileFields: createFileFields(note, getPaperTheme(note.themeId)),
-      });
-    }
-    return snapshotsByNote.get(note);
   };
 }

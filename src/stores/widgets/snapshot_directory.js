@@ -46,10 +46,9 @@ export function createSnapshotDirectory(widgetStorage) {
     const file = {formatVersion: WIDGET_FORMAT_VERSION, ...fields};
     if (!isEqual(file, filesByPath.get(path))) {
       await widgetStorage.writeFile(path, JSON.stringify(file));
+      filesByPath.set(path, file);
       isReloadPending = true;
     }
-    // Also when equal: the next comparison then finds the same body object.
-    filesByPath.set(path, file);
   }
 
   async function copyImage(uri, name) {

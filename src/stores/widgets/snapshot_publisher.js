@@ -2,7 +2,11 @@ import {addDisposer, getEnv, isAlive} from 'mobx-state-tree';
 
 import {SECOND_MS} from '../../utils/durations';
 import {getNotePath, MANIFEST_PATH} from '../../utils/widget_files';
-import {createImageEntry, getImageNames} from '../../utils/widget_images';
+import {
+  createImageEntry,
+  getAppearanceHash,
+  getImageNames,
+} from '../../utils/widget_images';
 import {
   createManifest,
   createNoteFields,
@@ -15,7 +19,7 @@ const PUBLISH_RETRY_DELAY_MS = 5 * SECOND_MS;
 
 /** Keeps the manifest, note files and images equal to the state of `root`. */
 export function createSnapshotPublisher(root, onPublished) {
-  const {widgetStorage} = getEnv(root);
+  const {widgetStorage, getPaperTheme} = getEnv(root);
   const directory = createSnapshotDirectory(widgetStorage);
   const enqueueTask = createTaskQueue();
   // Records are immutable, so an autosave processes only the note that changed.
@@ -41,10 +45,14 @@ export function createSnapshotPublisher(root, onPublished) {
     return snapshotsByNote.get(note);
   }
 
+  function getHash(note) {
+    return getNoteSnapshot(note).hash;
+  }
+
   function getCurrentImages(note) {
     return directory
       .getImages(note.id)
-      .filter(image => image.uncheckedName.startsWith(getSnapshot(note).hash));
+      .filter(image => image.uncheckedName.startsWith(getHash(note)));
   }
 
   function createNoteFile(note, addedImages = []) {
@@ -100,7 +108,7 @@ export function createSnapshotPublisher(root, onPublished) {
       ({id}) => id === target.note.id,
     );
     // The note may have been edited or deleted during the capture.
-    if (!note || getSnapshot(note).hash !== target.hash) {
+    if (!note || getHash(note) !== target.hash) {
       return;
     }
     const image = createImageEntry(target, blockRects);
@@ -120,7 +128,7 @@ export function createSnapshotPublisher(root, onPublished) {
       );
     return targets
       .filter(target => !hasImage(target))
-      .map(target => ({...target, hash: getSnapshot(target.note).hash}));
+      .map(target => ({...target, hash: getHash(target.note)}));
   }
 
   return {
