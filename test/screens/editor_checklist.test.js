@@ -3,12 +3,14 @@ import {Platform} from 'react-native';
 
 import {buildChecklist} from '../fakes/note_builders';
 import {
+  advanceTime,
   focusBody,
   getCommandCalls,
   getNativeInput,
   getShownBody,
   renderEditor,
 } from '../support/editor_driver';
+import {fakeInputOptions} from '../support/fake_enriched_html';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -60,4 +62,36 @@ it.each([
   await pressReturnInChecklist(texts, caretIndex);
 
   expect(getCommandCalls('setValue')).toEqual([]);
+});
+
+describe('a toggle that arrives before the input has loaded', () => {
+  const checkedBody = buildChecklist(['milk'], ['milk']);
+
+  beforeEach(() => {
+    fakeInputOptions.loadDelayMs = 400;
+  });
+  afterEach(() => {
+    fakeInputOptions.loadDelayMs = 0;
+  });
+
+  async function toggleDuringLoad() {
+    const app = await renderEditor({body: buildChecklist(['milk'])});
+    await act(async () =>
+      app.store.notes.updateNote(app.note.id, {body: checkedBody}),
+    );
+    await advanceTime(2000);
+    return app;
+  }
+
+  it('stays in the stored note', async () => {
+    const {getStoredNote} = await toggleDuringLoad();
+
+    expect(getStoredNote().body).toEqual(checkedBody);
+  });
+
+  it('is shown in the input', async () => {
+    await toggleDuringLoad();
+
+    expect(getShownBody()).toEqual(checkedBody);
+  });
 });

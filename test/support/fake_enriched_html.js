@@ -22,6 +22,8 @@ const RECORDED_COMMANDS = [
   'toggleUnderline',
 ];
 
+export const fakeInputOptions = {loadDelayMs: 0};
+
 function convertToDialect(html) {
   const lines = html.replace(/>(?=<(p|br|ul|li|\/ul|\/html)\b)/g, '>\n');
   return Platform.OS === 'ios'
@@ -35,7 +37,7 @@ function createNativeInput(propsRef) {
   let emittedHtml = null;
 
   const nativeInput = {
-    html: convertToDialect(propsRef.current.defaultValue),
+    html: EMPTY_HTML[Platform.OS],
     commands: [],
     isResponsive: true,
 
@@ -59,6 +61,15 @@ function createNativeInput(propsRef) {
     enterHtml(html) {
       nativeInput.html = convertToDialect(html);
       nativeInput.emitHtml();
+    },
+    loadDefaultValue() {
+      const enterDefaultValue = () =>
+        nativeInput.enterHtml(propsRef.current.defaultValue);
+      if (fakeInputOptions.loadDelayMs > 0) {
+        setTimeout(enterDefaultValue, fakeInputOptions.loadDelayMs);
+      } else {
+        enterDefaultValue();
+      }
     },
     composeHtml(html) {
       nativeInput.html = convertToDialect(html);
@@ -109,7 +120,7 @@ export function EnrichedTextInput({ref, ...props}) {
 
   useEffect(() => {
     nativeInput.emitHtml(EMPTY_HTML[Platform.OS]);
-    nativeInput.emitHtml();
+    nativeInput.loadDefaultValue();
     if (propsRef.current.autoFocus) {
       nativeInput.emitFocus(true);
     }

@@ -37,6 +37,8 @@ export function LinkHandler() {
 
   const openLink = useEffectEvent(async link => {
     await store.editor.flushDraft();
+    // The link can come from a widget whose toggles are still pending.
+    await store.widgets.mergeToggles();
     SheetManager.hideAll();
     switch (link.type) {
       case 'note':

@@ -34,6 +34,7 @@ export function createBodyInputController({
     emittedHtml: null,
     // Counts events and writes, to detect the result of an outdated read.
     revision: 0,
+    isLoaded: false,
     isWritePending: true,
     isReadNeeded: false,
     isRewriteNeeded: false,
@@ -62,6 +63,7 @@ export function createBodyInputController({
       editor.rejectBody('textLength');
     } else if (state.isWritePending) {
       state.isWritePending = !isEqual(parseInputHtml(html).richDoc, state.body);
+      state.isLoaded ||= !state.isWritePending;
     } else {
       acceptHtml(html);
     }
@@ -102,6 +104,7 @@ export function createBodyInputController({
       await readInput();
     } else if (!isInputLoading(html)) {
       state.isComposing = hasUnreportedComposition(html);
+      state.isLoaded = true;
       state.isWritePending = false;
       state.isReadNeeded = false;
       acceptHtml(html);
@@ -125,6 +128,11 @@ export function createBodyInputController({
   }
 
   function writeBody(body, {shouldRevealChange = false} = {}) {
+    // The default value would replace a write that arrives before it.
+    if (!state.isLoaded) {
+      state.isRewriteNeeded = true;
+      return;
+    }
     if (editor.focusedField !== 'body') {
       setInputValue(body);
       return;
@@ -175,7 +183,7 @@ export function createBodyInputController({
       return;
     }
     if (state.isRewriteNeeded) {
-      writeBody(state.body);
+      writeBody(editor.draft.body);
     } else {
       alignCaretBlock();
     }
