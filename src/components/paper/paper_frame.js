@@ -6,10 +6,16 @@ import {createTextureTiles} from './paper_textures';
 import {ClipGroup} from './parts/clip_group';
 import {FrameImageProbes} from './parts/frame_image_probes';
 import {FrameImage} from './parts/frame_image';
-import {OUTLINE_SHADOW_LAYERS, Shadow} from './parts/shadow';
+import {
+  OUTLINE_SHADOW_LAYERS,
+  Shadow,
+  THUMBNAIL_SHADOW_LAYERS,
+} from './parts/shadow';
 
 // Android clips an Svg to its bounds, so they include room for the shadow.
 const SHADOW_MARGIN_UNITS = 12;
+// Below this scale, the full shadow's layers are less than half a point apart.
+const MIN_FULL_SHADOW_SCALE = 0.5;
 
 // react-native-svg truncates `width` and `height` to whole points.
 function getViewportProps(paper, scale) {
@@ -40,14 +46,16 @@ export function PaperFrame({theme, paper, scale}) {
     : createRectPath(0, 0, width, height);
   const baseImages = theme.getBaseImages(paper);
   const textureTiles = createTextureTiles(theme.textureOpacities, paper);
+  const shadowLayers =
+    scale < MIN_FULL_SHADOW_SCALE
+      ? THUMBNAIL_SHADOW_LAYERS
+      : OUTLINE_SHADOW_LAYERS;
 
   return (
     <>
       <Svg {...getViewportProps(paper, scale)}>
         {hasOutline && Underlay && <Underlay {...paper} />}
-        {hasOutline && (
-          <Shadow path={outlinePath} layers={OUTLINE_SHADOW_LAYERS} />
-        )}
+        {hasOutline && <Shadow path={outlinePath} layers={shadowLayers} />}
         <Path
           d={outlinePath}
           fill={theme.baseColor ?? paperColor}

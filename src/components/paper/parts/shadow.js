@@ -12,6 +12,11 @@ export const OUTLINE_SHADOW_LAYERS = [
   {width: 11, opacity: 0.008, offsetY: 4.6},
 ];
 
+export const THUMBNAIL_SHADOW_LAYERS = [
+  {width: 2, opacity: 0.16, offsetY: 0.9},
+  {width: 6.5, opacity: 0.065, offsetY: 3},
+];
+
 const DETAIL_SHADOW_LAYERS = [
   {width: 0.9, opacity: 0.13, offsetY: 0.4},
   {width: 2.6, opacity: 0.065, offsetY: 1.3},
