@@ -59,7 +59,7 @@ export function createSyncApi(baseUrl) {
     },
 
     async signOut(token) {
-      await sendRequest({method: 'POST', url: '/auth/logout', token, data: {}});
+      await sendRequest({method: 'POST', url: '/auth/logout', token});
     },
 
     async deleteAccount(token, password) {

@@ -46,9 +46,15 @@ export async function registerRoutes(app, {accounts, notes, repository}) {
     accounts.confirmPasswordReset(request.body, getClientAddress(request)),
   );
 
-  app.post('/auth/logout', sessionOptions, async (request, reply) => {
-    await accounts.signOut(getToken(request));
-    return reply.code(204).send();
+  // HTTP clients send a Content-Type even without a body, which Fastify's own
+  // parsers refuse. The token would then stay valid.
+  app.register(async scope => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', {parseAs: 'buffer'}, async () => null);
+    scope.post('/auth/logout', sessionOptions, async (request, reply) => {
+      await accounts.signOut(getToken(request));
+      return reply.code(204).send();
+    });
   });
 
   app.delete('/account', deletionOptions, async (request, reply) => {

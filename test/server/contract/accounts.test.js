@@ -123,6 +123,21 @@ describeContract(api => {
       expect(await getNotes()).toMatchObject({status: 401});
     });
 
+    it.each(['application/json', 'application/x-www-form-urlencoded'])(
+      'accepts an empty %s body',
+      async contentType => {
+        const {token} = await api.createAccount();
+        const headers = {'content-type': contentType};
+
+        const reply = await api.sendRequest('POST /auth/logout', {
+          token,
+          headers,
+        });
+
+        expect(reply.status).toBe(204);
+      },
+    );
+
     it('keeps the other sessions', async () => {
       const account = await api.createAccount();
       const {body} = await api.signIn(account);
