@@ -5,8 +5,9 @@ import {
   removeSpaces,
 } from './search_text';
 
-// Notes and note lists are immutable, so identity is a sufficient cache key.
+// Notes are immutable, so identity is a sufficient cache key.
 const entriesByNote = new WeakMap();
+// Parallel arrays, which scan twice as fast as an array of entries.
 const textsByNoteList = new WeakMap();
 
 function createEntry(note) {
@@ -25,9 +26,13 @@ function createEntry(note) {
  */
 export function prepareSearch(notes, maxCharacterCount) {
   if (!textsByNoteList.has(notes)) {
-    textsByNoteList.set(notes, {texts: [], spacelessTexts: []});
+    textsByNoteList.set(notes, {
+      cachedNotes: [],
+      texts: [],
+      spacelessTexts: [],
+    });
   }
-  const {texts, spacelessTexts} = textsByNoteList.get(notes);
+  const {cachedNotes, texts, spacelessTexts} = textsByNoteList.get(notes);
   let characterCount = 0;
   while (texts.length < notes.length && characterCount < maxCharacterCount) {
     const note = notes[texts.length];
@@ -37,6 +42,7 @@ export function prepareSearch(notes, maxCharacterCount) {
       entriesByNote.set(note, entry);
       characterCount += entry.text.length;
     }
+    cachedNotes.push(note);
     texts.push(entry.text);
     spacelessTexts.push(entry.spacelessText);
   }
@@ -50,7 +56,18 @@ export function searchNotes(notes, query) {
     return [];
   }
   prepareSearch(notes, Infinity);
-  const {texts, spacelessTexts} = textsByNoteList.get(notes);
+  const {cachedNotes, texts, spacelessTexts} = textsByNoteList.get(notes);
   const searchedTexts = isSpaceless ? spacelessTexts : texts;
-  return notes.filter((note, index) => searchedTexts[index].includes(term));
+  const matches = [];
+  for (let index = 0; index < notes.length; index++) {
+    if (notes[index] !== cachedNotes[index]) {
+      // The caller has changed `notes` in place.
+      textsByNoteList.delete(notes);
+      return searchNotes(notes, query);
+    }
+    if (searchedTexts[index].includes(term)) {
+      matches.push(notes[index]);
+    }
+  }
+  return matches;
 }

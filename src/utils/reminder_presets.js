@@ -1,7 +1,6 @@
 import {addDays} from 'date-fns/addDays';
+import {addHours} from 'date-fns/addHours';
 import {set} from 'date-fns/set';
-
-import {HOUR_MS} from './durations';
 
 const EVENING_HOUR = 18;
 const MORNING_HOUR = 9;
@@ -14,7 +13,7 @@ function getTimeAtHour(date, hours) {
 export function getReminderPresets(now) {
   const tomorrow = addDays(now, 1);
   const presets = [
-    {id: 'inOneHour', fireAt: now + HOUR_MS},
+    {id: 'inOneHour', fireAt: addHours(now, 1).getTime()},
     {id: 'thisEvening', fireAt: getTimeAtHour(now, EVENING_HOUR)},
     {id: 'tomorrowMorning', fireAt: getTimeAtHour(tomorrow, MORNING_HOUR)},
   ];

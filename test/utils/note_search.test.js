@@ -106,6 +106,13 @@ it('searches the new text of an edited note', () => {
   expect(searchNotes([{...note, title: 'Milk'}], 'milk')).toHaveLength(1);
 });
 
+it('searches a list that was reordered in place', () => {
+  const notes = [buildNote({title: 'Tea'}), buildNote({title: 'Milk'})];
+  searchNotes(notes, 'tea');
+
+  expect(searchNotes(notes.reverse(), 'tea')).toMatchObject([{title: 'Tea'}]);
+});
+
 describe('prepareSearch', () => {
   const buildNotes = () =>
     ['First', 'Second', 'Third'].map(title => buildNote({title}));

@@ -26,3 +26,9 @@ it.each([
 
   expect(presets.map(preset => preset.id)).toEqual(expectedIds);
 });
+
+it('accepts a Date', () => {
+  const [preset] = getReminderPresets(new Date(1799505480000));
+
+  expect(preset).toEqual({id: 'inOneHour', fireAt: 1799509080000});
+});
