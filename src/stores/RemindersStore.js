@@ -4,6 +4,7 @@ import uuid from 'react-native-uuid';
 
 import {createNoteUrl} from '../utils/deep_links';
 import {getNotificationText, isReminderAffected} from '../utils/reminder_rules';
+import {createTaskQueue} from '../utils/task_queue';
 import {ReminderRecordsModel} from './reminders/ReminderRecordsModel';
 import {createSystemTriggers} from './reminders/system_triggers';
 
@@ -12,7 +13,7 @@ export const RemindersStore = ReminderRecordsModel.named('RemindersStore')
   .actions(self => {
     const {reminderScheduler} = getEnv(self);
     const systemTriggers = createSystemTriggers(reminderScheduler);
-    let lastTask = Promise.resolve();
+    const runInOrder = createTaskQueue();
 
     // Nothing runs before the reminders have loaded, so a failed read cannot
     // overwrite them or cancel their triggers.
@@ -25,10 +26,9 @@ export const RemindersStore = ReminderRecordsModel.named('RemindersStore')
 
     /** Runs tasks one at a time. Resolves to 'failed' when `task` rejects. */
     function enqueueTask(task) {
-      lastTask = lastTask
-        .then(() => isAlive(self) && runTask(task))
-        .catch(() => 'failed');
-      return lastTask;
+      return runInOrder(() => isAlive(self) && runTask(task)).catch(
+        () => 'failed',
+      );
     }
 
     function getNotificationContent(noteId) {
@@ -50,6 +50,9 @@ export const RemindersStore = ReminderRecordsModel.named('RemindersStore')
           self.allReminders,
           getNotificationContent,
         );
+      if (!isAlive(self)) {
+        throw new Error('The store was destroyed during a commit');
+      }
       for (const reminder of scheduledReminders) {
         self.replaceReminder(reminder.noteId, reminder);
       }
@@ -164,6 +167,6 @@ export const RemindersStore = ReminderRecordsModel.named('RemindersStore')
       },
 
       /** Resolves when the system has every change made so far. */
-      flushReminders: () => lastTask,
+      flushReminders: () => runInOrder(() => {}),
     };
   });

@@ -4,6 +4,7 @@ import {
   createTestServices,
   createTestStore,
   restartTestStore,
+  stopTestStore,
 } from '../support/create_test_store';
 
 beforeEach(() => jest.useFakeTimers());
@@ -49,6 +50,17 @@ describe('writing', () => {
     await store.notes.flushWrites();
 
     expect(store.notes.hasWriteError).toBe(true);
+  });
+
+  it('leaves no retry timer after the store has stopped', async () => {
+    const {store, storage} = await createTestStore();
+    storage.writeError = new Error('disk full');
+    store.notes.createNote({title: 'Dentist'});
+
+    stopTestStore(store);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(jest.getTimerCount()).toBe(0);
   });
 
   it('retries a rejected write', async () => {

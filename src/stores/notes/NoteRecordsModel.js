@@ -41,7 +41,7 @@ export const NoteRecordsModel = types
         self.setHasWriteError(!isWritten);
       }
     });
-    addDisposer(self, writeQueue.cancelRetry);
+    addDisposer(self, writeQueue.stopRetries);
 
     return {
       loadRecords: flow(function* () {

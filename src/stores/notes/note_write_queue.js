@@ -8,18 +8,26 @@ export function createNoteWriteQueue(storage, onWriteSettled) {
   const pendingRecordsById = new Map();
   let lastFlush = Promise.resolve(true);
   let retryTimer = null;
+  let isStopped = false;
 
-  function cancelRetry() {
+  function scheduleRetry() {
+    if (!isStopped) {
+      retryTimer = setTimeout(flushWrites, WRITE_RETRY_DELAY_MS);
+    }
+  }
+
+  function stopRetries() {
+    isStopped = true;
     clearTimeout(retryTimer);
   }
 
   async function writePendingRecords() {
-    cancelRetry();
+    clearTimeout(retryTimer);
     const records = [...pendingRecordsById.values()];
     try {
       await writeRecords(storage, records);
     } catch {
-      retryTimer = setTimeout(flushWrites, WRITE_RETRY_DELAY_MS);
+      scheduleRetry();
       return false;
     }
     for (const record of records) {
@@ -46,5 +54,5 @@ export function createNoteWriteQueue(storage, onWriteSettled) {
     return flushWrites();
   }
 
-  return {enqueueRecords, flushWrites, cancelRetry};
+  return {enqueueRecords, flushWrites, stopRetries};
 }
