@@ -1,8 +1,9 @@
-// Lengths are in UTF-16 code units.
+// Lengths are in UTF-16 code units, but zod checks a title in code points.
 export const MAX_TITLE_LENGTH = 100;
 export const MAX_TEXT_LENGTH = 20000;
 export const MAX_BLOCK_COUNT = 1000;
-// Keeps a stored record, with its sync base, under Android's 2 MB row limit.
+// Keeps a record's three versions (current, base and unanswered upload) under
+// Android's 2 MB row limit.
 export const MAX_RUN_COUNT = 5000;
 export const MAX_NOTE_COUNT = 20000;
 
