@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import {BackButton} from '../components/header/back_button';
 import {CloseButton} from '../components/header/close_button';
@@ -36,10 +37,11 @@ const MODAL_OPTIONS = {
 
 export function AppStack() {
   const {hideUndoBar} = useUndoBar();
+  const animation = useReducedMotion() ? 'fade' : 'default';
   const {t} = useTranslation();
 
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={{...SCREEN_OPTIONS, animation}}>
       <Stack.Screen
         name="Board"
         component={BoardScreen}

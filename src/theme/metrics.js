@@ -6,6 +6,7 @@ export const SIZES = {
   target: 44,
   row: 52,
   icon: 22,
+  smallIcon: 18,
   badge: 24,
   // Keeps rows and forms readable on a tablet.
   maxContentWidth: 600,

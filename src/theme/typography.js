@@ -3,6 +3,8 @@ import {StyleSheet} from 'react-native';
 export const MAX_FONT_SCALE = 2;
 // For text in a bar or tile whose height is fixed.
 export const MAX_COMPACT_FONT_SCALE = 1.3;
+// As in the system's text styles, titles grow less than body text does.
+export const MAX_SCALED_FONT_SIZE = 38;
 
 export const TEXT_STYLES = StyleSheet.create({
   largeTitle: {fontSize: 28, lineHeight: 34, fontWeight: '700'},

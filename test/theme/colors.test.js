@@ -11,6 +11,7 @@ const TOKEN_PAIRS = [
     TEXT_TOKENS.map(foreground => [foreground, background]),
   ),
   ['text', 'raisedSurface'],
+  ['text', 'accentTint'],
   ['onAccent', 'accent'],
   ['accentText', 'accentTint'],
   ['danger', 'dangerTint'],

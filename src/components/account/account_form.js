@@ -1,8 +1,8 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {SPACING} from '../../theme/metrics';
-import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
+import {IllustratedHeading} from '../controls/illustrated_heading';
 import {ScrollScreen} from '../controls/scroll_screen';
 import {RequestBanner} from './request_banner';
 
@@ -25,19 +25,12 @@ export function AccountForm({
 
   return (
     <ScrollScreen>
-      <View style={styles.header}>
-        {isIllustrated && (
-          <View aria-hidden style={styles.illustration}>
-            {illustration}
-          </View>
-        )}
-        <AppText role="heading" variant="title" style={styles.centered}>
-          {title}
-        </AppText>
-        <AppText variant="secondary" color="secondary" style={styles.centered}>
-          {message}
-        </AppText>
-      </View>
+      <IllustratedHeading
+        illustration={isIllustrated && illustration}
+        title={title}
+        titleVariant="title"
+        message={message}
+      />
       <View style={styles.fields}>
         {children}
         <RequestBanner error={form.requestError} />
@@ -56,14 +49,12 @@ export function AccountForm({
 }
 
 const styles = StyleSheet.create({
-  header: {gap: SPACING.sm, paddingHorizontal: SPACING.sm},
-  illustration: {alignItems: 'center', paddingTop: SPACING.sm},
-  centered: {textAlign: 'center'},
   fields: {gap: SPACING.lg},
-  actions: {gap: SPACING.xs},
+  actions: {gap: SPACING.sm},
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-around',
+    columnGap: SPACING.md,
   },
 });

@@ -2,7 +2,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, Platform} from 'react-native';
 
 import {Banner} from '../controls/banner';
 import {useServices} from '../hooks/use_services';
@@ -16,13 +15,6 @@ export function RequestBanner({error}) {
   const errorMessage = error && getRequestMessage(t, error);
 
   useEffect(() => network.addOnlineListener(setIsOnline), [network]);
-
-  useEffect(() => {
-    // iOS has no live regions.
-    if (errorMessage && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(errorMessage);
-    }
-  }, [errorMessage]);
 
   if (errorMessage) {
     return <Banner icon={CircleAlert} tone="danger" message={errorMessage} />;

@@ -2,12 +2,12 @@ import {resetConfirmationSchema} from '@paperpin/protocol/auth_schema';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {PaperStack} from '../board/paper_stack';
+import {PaperStack} from '../controls/paper_stack';
+import {TextButton} from '../controls/text_button';
 import {useServices} from '../hooks/use_services';
 import {useStore} from '../hooks/use_store';
 import {AccountForm} from './account_form';
 import {CodeField} from './code_field';
-import {FooterButton} from './footer_button';
 import {PasswordField} from './password_field';
 import {useAccountForm} from './use_account_form';
 import {useReturnToSettings} from './use_return_to_settings';
@@ -53,12 +53,12 @@ export function ResetConfirmationForm({email, onChangeEmail}) {
       submitLabel={t('account.setPassword')}
       footer={
         <>
-          <FooterButton
+          <TextButton
             label={t('account.resendCode')}
             isBusy={isResending}
             onPress={resendCode}
           />
-          <FooterButton
+          <TextButton
             label={t('account.changeEmail')}
             onPress={onChangeEmail}
           />

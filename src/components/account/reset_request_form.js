@@ -1,11 +1,11 @@
 import {resetRequestSchema} from '@paperpin/protocol/auth_schema';
 import {useTranslation} from 'react-i18next';
 
-import {PaperStack} from '../board/paper_stack';
+import {PaperStack} from '../controls/paper_stack';
+import {TextButton} from '../controls/text_button';
 import {useStore} from '../hooks/use_store';
 import {AccountForm} from './account_form';
 import {EmailField} from './email_field';
-import {FooterButton} from './footer_button';
 import {useAccountForm} from './use_account_form';
 
 /** `onContinue` receives `{email}` once the user can enter a code. */
@@ -32,7 +32,7 @@ export function ResetRequestForm({email, onContinue}) {
       message={t('account.resetMessage')}
       submitLabel={t('account.sendCode')}
       footer={
-        <FooterButton
+        <TextButton
           label={t('account.haveCode')}
           onPress={form.handleSubmit(onContinue)}
         />

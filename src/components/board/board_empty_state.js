@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../controls/button';
 import {EmptyState} from '../controls/empty_state';
+import {PaperStack} from '../controls/paper_stack';
 import {useOpenNewNote} from '../hooks/use_open_new_note';
-import {PaperStack} from './paper_stack';
 
 export function BoardEmptyState() {
   const openNewNote = useOpenNewNote();

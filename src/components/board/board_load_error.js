@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../controls/button';
 import {EmptyState} from '../controls/empty_state';
-import {PaperStack} from './paper_stack';
+import {PaperStack} from '../controls/paper_stack';
 
 const CONTENT_BY_LOAD_ERROR = {
   read: {

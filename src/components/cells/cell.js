@@ -7,8 +7,6 @@ import {OPACITY, SIZES, SPACING} from '../../theme/metrics';
 import {AppText} from '../controls/app_text';
 import {Icon} from '../controls/icon';
 
-const ACCESSORY_ICON_SIZE = 18;
-
 /** A row of a CellGroup. `accessory` is drawn before `value`. */
 export function Cell({
   icon,
@@ -40,42 +38,41 @@ export function Cell({
       ]}
       {...pressableProps}>
       {icon && <Icon icon={icon} color={color} />}
-      <View style={value ? styles.labelsBesideValue : styles.labels}>
-        <AppText color={color}>{label}</AppText>
-        {Boolean(detail) && (
-          <AppText variant="footnote" color="secondary">
-            {detail}
-          </AppText>
-        )}
+      <View style={[styles.content, Boolean(value) && styles.wrappingContent]}>
+        <View style={styles.labels}>
+          <AppText color={color}>{label}</AppText>
+          {Boolean(detail) && (
+            <AppText variant="footnote" color="secondary">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.accessories}>
+          {isBusy && <ActivityIndicator color={colors.secondary} />}
+          {isChecked && (
+            <Icon
+              icon={Check}
+              color="accentText"
+              size={SIZES.smallIcon}
+              strokeWidth={2.4}
+            />
+          )}
+          {accessory}
+          {Boolean(value) && (
+            <AppText
+              variant="secondary"
+              color="secondary"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              style={styles.value}>
+              {value}
+            </AppText>
+          )}
+        </View>
       </View>
-      <View style={styles.accessories}>
-        {isBusy && <ActivityIndicator color={colors.secondary} />}
-        {isChecked && (
-          <Icon
-            icon={Check}
-            color="accentText"
-            size={ACCESSORY_ICON_SIZE}
-            strokeWidth={2.4}
-          />
-        )}
-        {accessory}
-        {Boolean(value) && (
-          <AppText
-            variant="secondary"
-            color="secondary"
-            numberOfLines={1}
-            style={styles.value}>
-            {value}
-          </AppText>
-        )}
-        {hasChevron && (
-          <Icon
-            icon={ChevronRight}
-            color="secondary"
-            size={ACCESSORY_ICON_SIZE}
-          />
-        )}
-      </View>
+      {hasChevron && (
+        <Icon icon={ChevronRight} color="secondary" size={SIZES.smallIcon} />
+      )}
     </Pressable>
   );
 }
@@ -89,12 +86,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  labels: {flex: 1},
-  // The value truncates before the label wraps.
-  labelsBesideValue: {maxWidth: '55%'},
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  // A value that does not fit beside its label moves below it.
+  wrappingContent: {flexWrap: 'wrap'},
+  labels: {flexShrink: 1},
   accessories: {
-    flexShrink: 1,
-    marginLeft: 'auto',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -1,10 +1,14 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../theme/colors';
-import {OPACITY, RADIUS, SIZES, SPACING} from '../../theme/metrics';
+import {RADIUS, SPACING} from '../../theme/metrics';
 import {AppText} from './app_text';
 import {Icon} from './icon';
+import {TextButton} from './text_button';
+import {useAnnouncement} from './use_announcement';
+
+// The action moves below a message that it would leave narrower than this.
+const MIN_MESSAGE_WIDTH = 160;
 
 const TONES = {
   info: {background: 'accentTint', color: 'accentText', role: 'status'},
@@ -21,29 +25,26 @@ export function Banner({
 }) {
   const colors = useColors();
   const {background, color, role} = TONES[tone];
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View
       role={role}
       style={[styles.banner, {backgroundColor: colors[background]}, style]}>
       <Icon icon={icon} color={color} />
-      <AppText variant="secondary" color={color} style={styles.message}>
-        {message}
-      </AppText>
-      {onAction && (
-        <Pressable
-          role="button"
-          onPress={onAction}
-          style={({pressed}) => [styles.action, pressed && styles.pressed]}>
-          <AppText variant="secondaryStrong" color={color}>
-            {actionLabel}
-          </AppText>
-        </Pressable>
-      )}
+      <View style={styles.content}>
+        <AppText variant="secondary" color={color} style={styles.message}>
+          {message}
+        </AppText>
+        {onAction && (
+          <TextButton
+            label={actionLabel}
+            color={color}
+            onPress={onAction}
+            style={styles.action}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -56,13 +57,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.control,
   },
-  message: {flex: 1, paddingVertical: SPACING.md},
-  action: {
-    minWidth: SIZES.target,
-    maxWidth: '35%',
-    minHeight: SIZES.target,
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'center',
+    columnGap: SPACING.md,
+    paddingVertical: SPACING.md,
   },
-  pressed: {opacity: OPACITY.pressed},
+  message: {flexGrow: 1, flexShrink: 1, flexBasis: MIN_MESSAGE_WIDTH},
+  // The target extends into the padding, so that the label sets the height.
+  action: {marginLeft: 'auto', marginVertical: -SPACING.sm},
 });

@@ -26,7 +26,9 @@ export function SegmentedControl({options, selectedValue, onChange}) {
                 style={[styles.thumb, {backgroundColor: colors.raisedSurface}]}
               />
             )}
-            <AppText variant={isSelected ? 'secondaryStrong' : 'secondary'}>
+            <AppText
+              variant={isSelected ? 'secondaryStrong' : 'secondary'}
+              isCompact>
               {label}
             </AppText>
           </Pressable>

@@ -3,11 +3,15 @@ import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import Palette from 'lucide-react-native/icons/palette';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {SPACING} from '../../theme/metrics';
+import {SIZES, SPACING} from '../../theme/metrics';
 import {AppText} from '../controls/app_text';
 import {IconTile} from '../controls/icon_tile';
+
+// A shorter window fits all the benefits only without their details.
+const MIN_DETAILED_WINDOW_HEIGHT = 660;
+const COMPACT_TILE_SIZE = 32;
 
 const BENEFITS = [
   {
@@ -34,17 +38,23 @@ const BENEFITS = [
 
 export function BenefitList() {
   const {t} = useTranslation();
+  const isDetailed = useWindowDimensions().height >= MIN_DETAILED_WINDOW_HEIGHT;
 
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, isDetailed && styles.detailedList]}>
       {BENEFITS.map(({icon, titleKey, detailKey}) => (
         <View key={titleKey} accessible style={styles.benefit}>
-          <IconTile icon={icon} />
+          <IconTile
+            icon={icon}
+            size={isDetailed ? SIZES.target : COMPACT_TILE_SIZE}
+          />
           <View style={styles.labels}>
             <AppText variant="bodyStrong">{t(titleKey)}</AppText>
-            <AppText variant="secondary" color="secondary">
-              {t(detailKey)}
-            </AppText>
+            {isDetailed && (
+              <AppText variant="secondary" color="secondary">
+                {t(detailKey)}
+              </AppText>
+            )}
           </View>
         </View>
       ))}
@@ -54,11 +64,13 @@ export function BenefitList() {
 
 const styles = StyleSheet.create({
   list: {
+    flexGrow: 1,
     maxWidth: '100%',
     alignSelf: 'center',
-    gap: SPACING.xl,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.xl,
   },
+  detailedList: {gap: SPACING.lg, paddingVertical: SPACING.sm},
   benefit: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
   labels: {flexShrink: 1},
 });

@@ -7,7 +7,7 @@ import {useColors} from '../../theme/colors';
 import {SIZES} from '../../theme/metrics';
 import {PaperSample} from '../note/paper_sample';
 
-const MAX_PAPER_SIZE = 164;
+const MAX_PAPER_SIZE = 220;
 // Leaves room for the benefits on a short screen.
 const PAPER_TO_WINDOW_HEIGHT_RATIO = 0.195;
 const FAN_HEIGHT_RATIO = 1.2;
@@ -86,7 +86,7 @@ export function PremiumHero() {
 }
 
 const styles = StyleSheet.create({
-  hero: {overflow: 'hidden'},
+  hero: {flexGrow: 1, justifyContent: 'flex-end', overflow: 'hidden'},
   fan: {alignItems: 'center'},
   paper: {position: 'absolute'},
 });

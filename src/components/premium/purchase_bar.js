@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {SIZES, SPACING} from '../../theme/metrics';
 import {Button} from '../controls/button';
+import {TextButton} from '../controls/text_button';
 import {useServices} from '../hooks/use_services';
 import {useStore} from '../hooks/use_store';
 import {BuyButton} from './buy_button';
@@ -36,15 +37,13 @@ export const PurchaseBar = observer(function PurchaseBar() {
       {entitlement.isPremium ? (
         <Button label={t('common.done')} onPress={() => navigation.goBack()} />
       ) : (
-        <View>
+        <View style={styles.buttons}>
           <BuyButton onBuy={() => runRequest(entitlement.buyPremium)} />
-          <Button
-            variant="plain"
+          <TextButton
             label={t('premium.restore')}
             isBusy={entitlement.activeRequest === 'restore'}
             isDisabled={entitlement.activeRequest === 'buy'}
             onPress={() => runRequest(entitlement.restorePurchase)}
-            style={styles.restore}
           />
         </View>
       )}
@@ -61,5 +60,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
   },
-  restore: {minHeight: SIZES.target, marginTop: SPACING.xs},
+  buttons: {gap: SPACING.xs},
 });

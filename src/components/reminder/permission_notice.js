@@ -5,6 +5,7 @@ import {RADIUS, SIZES, SPACING} from '../../theme/metrics';
 import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
 import {IconTile} from '../controls/icon_tile';
+import {useAnnouncement} from '../controls/use_announcement';
 
 export function PermissionNotice({
   icon,
@@ -14,12 +15,10 @@ export function PermissionNotice({
   onAction,
 }) {
   const colors = useColors();
+  useAnnouncement(message);
 
   return (
-    <View
-      role="alert"
-      aria-live="polite"
-      style={[styles.notice, {borderColor: colors.border}]}>
+    <View role="alert" style={[styles.notice, {borderColor: colors.border}]}>
       <View style={styles.summary}>
         <IconTile icon={icon} />
         <View style={styles.labels}>

@@ -37,6 +37,10 @@ export function ReminderOptions({reminder, onSelect, onOpenPicker, onRemove}) {
   const {t} = useTranslation();
   const now = useCurrentTime();
 
+  function isSelected(preset) {
+    return Boolean(reminder) && isSameMinute(reminder.fireAt, preset.fireAt);
+  }
+
   // "In 1 hour" counts from the tap, not from the last render.
   function selectPreset(preset) {
     const currentPreset = getReminderPresets(Date.now()).find(
@@ -54,7 +58,8 @@ export function ReminderOptions({reminder, onSelect, onOpenPicker, onRemove}) {
             icon={PRESET_CELLS[preset.id].icon}
             label={t(PRESET_CELLS[preset.id].labelKey)}
             value={formatTime(preset.fireAt)}
-            isChecked={reminder && isSameMinute(reminder.fireAt, preset.fireAt)}
+            isChecked={isSelected(preset)}
+            aria-selected={isSelected(preset)}
             onPress={() => selectPreset(preset)}
           />
         ))}

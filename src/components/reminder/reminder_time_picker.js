@@ -2,11 +2,11 @@ import {startOfHour} from 'date-fns/startOfHour';
 import {startOfMinute} from 'date-fns/startOfMinute';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {HOUR_MS} from '../../utils/durations';
 import {getRegionalLanguageTag} from '../../utils/languages';
 import {Button} from '../controls/button';
+import {TextButton} from '../controls/text_button';
 import {useServices} from '../hooks/use_services';
 
 function getNextFullHour() {
@@ -27,13 +27,12 @@ export function ReminderTimePicker({initialFireAt, onSubmit, onBack}) {
         languageTag={getRegionalLanguageTag(i18n.language, languageTags)}
         onChange={setFireAt}
       />
-      <View>
-        <Button
-          label={t('reminders.set')}
-          onPress={() => onSubmit(startOfMinute(fireAt).getTime())}
-        />
-        <Button variant="plain" label={t('common.back')} onPress={onBack} />
-      </View>
+
+      <Button
+        label={t('reminders.set')}
+        onPress={() => onSubmit(startOfMinute(fireAt).getTime())}
+      />
+      <TextButton label={t('common.back')} onPress={onBack} />
     </>
   );
 }

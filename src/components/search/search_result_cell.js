@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {memo} from 'react';
 
+import {SIZES} from '../../theme/metrics';
 import {NoteCell} from '../cells/note_cell';
 import {Icon} from '../controls/icon';
 import {useOpenNote} from '../hooks/use_open_note';
@@ -14,7 +15,9 @@ export const SearchResultCell = memo(function SearchResultCell({note, query}) {
   return (
     <NoteCell
       note={note}
-      accessory={<Icon icon={ChevronRight} color="secondary" size={18} />}
+      accessory={
+        <Icon icon={ChevronRight} color="secondary" size={SIZES.smallIcon} />
+      }
       onPress={() => openNote(note.id)}>
       {title !== '' && (
         <HighlightedText

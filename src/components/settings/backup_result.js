@@ -2,11 +2,9 @@ import {MAX_NOTE_COUNT} from '@paperpin/protocol/note_limits';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
-import {SPACING} from '../../theme/metrics';
 import {MAX_BACKUP_MEGABYTES} from '../../utils/backup_format';
-import {Banner} from '../controls/banner';
+import {CellBanner} from '../cells/cell_banner';
 
 const FAILURE_KEYS = {
   nothingToExport: 'backup.nothingToExport',
@@ -67,15 +65,10 @@ export function BackupResult({result}) {
   const {hasFailure, lines} = describeResult(result, t);
 
   return (
-    <Banner
+    <CellBanner
       icon={hasFailure ? TriangleAlert : CircleCheck}
       tone={hasFailure ? 'danger' : 'info'}
       message={lines.filter(Boolean).join('\n')}
-      style={styles.banner}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {margin: SPACING.sm},
-});

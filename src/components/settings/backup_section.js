@@ -41,13 +41,15 @@ export const BackupSection = observer(function BackupSection() {
         onPress={() => showResultOf(backup.exportBackup)}
         {...getStateProps('export')}
       />
-      <Cell
-        icon={FileDown}
-        label={t('backup.import')}
-        onPress={() => showResultOf(backup.importBackup)}
-        {...getStateProps('import')}
-      />
-      {result && <BackupResult result={result} />}
+      <>
+        <Cell
+          icon={FileDown}
+          label={t('backup.import')}
+          onPress={() => showResultOf(backup.importBackup)}
+          {...getStateProps('import')}
+        />
+        {result && <BackupResult result={result} />}
+      </>
     </CellGroup>
   );
 });

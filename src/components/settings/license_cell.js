@@ -1,9 +1,12 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {SPACING} from '../../theme/metrics';
+import {SIZES, SPACING} from '../../theme/metrics';
 import {Cell} from '../cells/cell';
 import {AppText} from '../controls/app_text';
+import {Icon} from '../controls/icon';
 
 export function LicenseCell({name, license, text}) {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -14,7 +17,13 @@ export function LicenseCell({name, license, text}) {
         label={name}
         detail={license}
         aria-expanded={isExpanded}
-        hasChevron={!isExpanded}
+        accessory={
+          <Icon
+            icon={isExpanded ? ChevronUp : ChevronDown}
+            color="secondary"
+            size={SIZES.smallIcon}
+          />
+        }
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (

@@ -7,6 +7,7 @@ import {useColors} from '../../theme/colors';
 import {RADIUS, SPACING} from '../../theme/metrics';
 import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
+import {TextButton} from '../controls/text_button';
 import {useStore} from '../hooks/use_store';
 
 /** Not a dialog: dismissing one by accident would count as an answer. */
@@ -31,8 +32,7 @@ export const SyncConsentCard = observer(function SyncConsentCard() {
         label={t('sync.upload')}
         onPress={() => sync.resolveUploadConsent(true)}
       />
-      <Button
-        variant="plain"
+      <TextButton
         label={t('sync.keepOnDevice')}
         onPress={() => sync.resolveUploadConsent(false)}
       />

@@ -5,10 +5,8 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
-import {SPACING} from '../../theme/metrics';
-import {Banner} from '../controls/banner';
+import {CellBanner} from '../cells/cell_banner';
 import {useStore} from '../hooks/use_store';
 import {SyncConsentCard} from './sync_consent_card';
 
@@ -20,46 +18,27 @@ export const SyncNotices = observer(function SyncNotices() {
   return (
     <>
       {account.isSessionExpired && (
-        <Banner
+        <CellBanner
           icon={KeyRound}
           message={t('sync.sessionExpired')}
           actionLabel={t('sync.signIn')}
           onAction={() => navigation.navigate('SignIn')}
-          style={styles.notice}
         />
       )}
       {sync.status === 'paused' && (
-        <Banner
-          icon={CloudAlert}
-          message={t('sync.paused')}
-          style={styles.notice}
-        />
+        <CellBanner icon={CloudAlert} message={t('sync.paused')} />
       )}
       {sync.status === 'offline' && (
-        <Banner
-          icon={CloudOff}
-          message={t('sync.offline')}
-          style={styles.notice}
-        />
+        <CellBanner icon={CloudOff} message={t('sync.offline')} />
       )}
       {sync.isEnabled && sync.rejectedCount > 0 && (
-        <Banner
+        <CellBanner
           icon={TriangleAlert}
           tone="danger"
           message={t('sync.rejected', {count: sync.rejectedCount})}
-          style={styles.notice}
         />
       )}
       {sync.isAwaitingUploadConsent && <SyncConsentCard />}
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  notice: {
-    marginHorizontal: SPACING.sm,
-    marginBottom: SPACING.sm,
-    // Aligns the icon with the icons of the cells.
-    paddingHorizontal: SPACING.sm,
-  },
 });

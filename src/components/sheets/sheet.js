@@ -1,11 +1,13 @@
+import {useReducer} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {useColors} from '../../theme/colors';
-import {OPACITY, RADIUS, SHADOWS, SIZES, SPACING} from '../../theme/metrics';
+import {RADIUS, SHADOWS, SIZES, SPACING} from '../../theme/metrics';
 import {AppText} from '../controls/app_text';
+import {TextButton} from '../controls/text_button';
 import {useCloseSheet} from '../hooks/use_close_sheet';
 
 const BACKDROP_OPACITY = 0.35;
@@ -27,6 +29,9 @@ export function Sheet({
   const closeSheet = useCloseSheet();
   const isMotionReduced = useReducedMotion();
   const {t} = useTranslation();
+  // The library positions a sheet only when the sheet's own size changes, so a
+  // rotation would leave it off screen. A resized backdrop changes it by 1 pt.
+  const [marginBottom, toggleMargin] = useReducer(margin => 1 - margin, 0);
 
   return (
     <ActionSheet
@@ -37,26 +42,38 @@ export function Sheet({
       defaultOverlayOpacity={isDimmed ? BACKDROP_OPACITY : 1}
       // iOS ignores touches on a view whose opacity is 0.
       overlayColor={isDimmed ? 'black' : 'transparent'}
-      backdropProps={{role: 'button', 'aria-label': t('common.close')}}
+      backdropProps={{
+        role: 'button',
+        'aria-label': t('common.close'),
+        onLayout: () => toggleMargin(),
+      }}
       containerStyle={{
         ...styles.container,
-        height,
         backgroundColor: colors.surface,
       }}
-      indicatorStyle={{...styles.indicator, backgroundColor: colors.track}}>
-      <View style={styles.column} onAccessibilityEscape={closeSheet}>
+      indicatorStyle={{
+        ...styles.indicator,
+        marginBottom,
+        backgroundColor: colors.track,
+      }}>
+      <View
+        style={[styles.column, {height}]}
+        onAccessibilityEscape={closeSheet}>
         <View style={styles.titleRow}>
-          <AppText role="heading" variant="heading" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="heading"
+            isCompact
+            style={styles.title}>
             {title}
           </AppText>
-          <Pressable
-            role="button"
+          <TextButton
+            label={closeLabel ?? t('common.done')}
+            textVariant="bodyStrong"
+            isCompact
             onPress={closeSheet}
-            style={({pressed}) => [styles.done, pressed && styles.pressed]}>
-            <AppText variant="bodyStrong" color="accentText">
-              {closeLabel ?? t('common.done')}
-            </AppText>
-          </Pressable>
+            style={styles.done}
+          />
         </View>
         {header && <View style={styles.header}>{header}</View>}
         <ScrollView
@@ -71,25 +88,17 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   container: {
+    maxWidth: SIZES.maxContentWidth,
+    alignSelf: 'center',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     boxShadow: SHADOWS.high,
   },
-  indicator: {width: 36, height: 5, marginTop: 6, marginBottom: 0},
-  column: {
-    flexShrink: 1,
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
-    alignSelf: 'center',
-  },
+  indicator: {width: 36, height: 5, marginTop: 6},
+  column: {flexShrink: 1},
   titleRow: {flexDirection: 'row', alignItems: 'center'},
   title: {flex: 1, paddingLeft: SPACING.lg},
-  done: {
-    minHeight: SIZES.target,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
-  },
-  pressed: {opacity: OPACITY.pressed},
+  done: {paddingHorizontal: SPACING.lg},
   header: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
   content: {
     gap: SPACING.md,

@@ -10,9 +10,9 @@ import {StyleOptions} from '../style/style_options';
 import {ThemeGrid} from '../style/theme_grid';
 import {Sheet} from './sheet';
 
-const CONTENT_HEIGHT = 560;
+const CONTENT_HEIGHT = 556;
 // Keeps the first lines of the note visible above the sheet.
-const MIN_TOP_CLEARANCE = 200;
+const MIN_TOP_CLEARANCE = 212;
 
 export const ThemeStyleSheet = observer(function ThemeStyleSheet({payload}) {
   const {notes} = useStore();
@@ -22,8 +22,8 @@ export const ThemeStyleSheet = observer(function ThemeStyleSheet({payload}) {
   const {t} = useTranslation();
   const note = notes.getNote(payload.noteId);
   const height = Math.min(
-    CONTENT_HEIGHT + insets.bottom,
-    windowHeight - insets.top - MIN_TOP_CLEARANCE,
+    CONTENT_HEIGHT,
+    windowHeight - insets.top - insets.bottom - MIN_TOP_CLEARANCE,
   );
   const tabs = [
     {value: 'theme', label: t('style.themeTab')},

@@ -1,12 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {NOTE_COLORS} from '../../theme/note_colors';
 import {ColorSwatch} from './color_swatch';
 import {OptionGroup} from './option_group';
 
+// Narrower windows do not fit eight 44 pt targets in a row, and show six.
+const MIN_EIGHT_COLUMN_WINDOW_WIDTH = 375;
+
 export function ColorPicker({selectedColorHex, onSelect}) {
+  const {width} = useWindowDimensions();
   const {t} = useTranslation();
+  const swatchWidth =
+    width >= MIN_EIGHT_COLUMN_WINDOW_WIDTH ? '12.5%' : '16.6%';
 
   return (
     <OptionGroup label={t('style.color')} optionsStyle={styles.swatches}>
@@ -15,6 +21,7 @@ export function ColorPicker({selectedColorHex, onSelect}) {
           key={colorHex}
           colorHex={colorHex}
           label={t(nameKey)}
+          width={swatchWidth}
           isSelected={colorHex === selectedColorHex.toUpperCase()}
           onPress={() => onSelect(colorHex)}
         />
@@ -24,6 +31,6 @@ export function ColorPicker({selectedColorHex, onSelect}) {
 }
 
 const styles = StyleSheet.create({
-  // The margin fits eight 44 pt targets in a row on a 375 pt screen.
+  // The margin aligns the outer swatches, not their targets, with the tiles.
   swatches: {flexWrap: 'wrap', gap: 0, marginHorizontal: -5},
 });

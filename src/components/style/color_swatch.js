@@ -8,7 +8,7 @@ import {getNeutralColor} from '../../utils/paper_colors';
 const RING_SIZE = 42;
 const SWATCH_SIZE = 34;
 
-export function ColorSwatch({colorHex, label, isSelected, onPress}) {
+export function ColorSwatch({colorHex, label, width, isSelected, onPress}) {
   const colors = useColors();
 
   return (
@@ -17,7 +17,11 @@ export function ColorSwatch({colorHex, label, isSelected, onPress}) {
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={({pressed}) => [styles.target, pressed && styles.pressed]}>
+      style={({pressed}) => [
+        styles.target,
+        {width},
+        pressed && styles.pressed,
+      ]}>
       <View style={[styles.ring, isSelected && {borderColor: colors.accent}]}>
         <View
           style={[
@@ -39,8 +43,6 @@ export function ColorSwatch({colorHex, label, isSelected, onPress}) {
 
 const styles = StyleSheet.create({
   target: {
-    width: '12.5%',
-    minWidth: SIZES.target,
     height: SIZES.target,
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,8 +2,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import {StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../theme/colors';
-import {SIZES} from '../../theme/metrics';
 import {Icon} from '../controls/icon';
+
+const BADGE_SIZE = 21;
 
 export function LockBadge({style}) {
   const colors = useColors();
@@ -14,7 +15,7 @@ export function LockBadge({style}) {
 
   return (
     <View style={[styles.badge, colorStyle, style]}>
-      <Icon icon={Lock} color="inverseText" size={11} strokeWidth={2.4} />
+      <Icon icon={Lock} color="inverseText" size={10} strokeWidth={2.4} />
     </View>
   );
 }
@@ -22,11 +23,11 @@ export function LockBadge({style}) {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    width: SIZES.badge,
-    height: SIZES.badge,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: SIZES.badge / 2,
+    borderRadius: BADGE_SIZE / 2,
     borderWidth: 1.5,
   },
 });

@@ -3,7 +3,6 @@ import {Pressable, StyleSheet} from 'react-native';
 
 import {useColors} from '../../theme/colors';
 import {OPACITY, RADIUS, SPACING} from '../../theme/metrics';
-import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 import {AppText} from '../controls/app_text';
 
 /** A radio button that shows `children` above its label. */
@@ -38,7 +37,10 @@ export function OptionTile({
       <AppText
         variant="caption"
         color={isSelected ? 'accentText' : 'secondary'}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        isCompact
+        // A word that is too wide shrinks, where it would otherwise break.
+        numberOfLines={label.split(' ').length}
+        adjustsFontSizeToFit
         style={styles.label}>
         {label}
       </AppText>
@@ -56,6 +58,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  label: {textAlign: 'center'},
+  label: {textAlign: 'center', letterSpacing: -0.2},
   pressed: {opacity: OPACITY.pressed},
 });

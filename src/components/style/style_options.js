@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import {SPACING} from '../../theme/metrics';
 import {AttachmentPicker} from './attachment_picker';
 import {ColorPicker} from './color_picker';
 import {FontPicker} from './font_picker';
@@ -35,5 +36,5 @@ export function StyleOptions({note, onChange}) {
 }
 
 const styles = StyleSheet.create({
-  options: {gap: 6},
+  options: {gap: SPACING.sm},
 });

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {SPACING} from '../../theme/metrics';
+import {PaperBadge} from '../controls/paper_badge';
 import {useLockableSelection} from '../hooks/use_lockable_selection';
 import {useStore} from '../hooks/use_store';
 import {PaperSample} from '../note/paper_sample';
 import {PAPER_THEMES} from '../paper/paper_themes';
 import {LockBadge} from './lock_badge';
 import {OptionTile} from './option_tile';
-import {SeasonalBadge} from './seasonal_badge';
 
 const COLUMN_COUNT = 4;
 const MAX_THUMBNAIL_SIZE = 72;
@@ -37,7 +37,12 @@ export const ThemeGrid = observer(function ThemeGrid({
             onPress={() => selectTheme(theme)}>
             <View style={styles.thumbnail}>
               <PaperSample themeId={theme.id} size={thumbnailSize} />
-              {theme.seasonal && <SeasonalBadge />}
+              {theme.seasonal && (
+                <PaperBadge
+                  label={t('style.seasonal')}
+                  style={styles.seasonal}
+                />
+              )}
               {entitlement.isLocked(theme) && <LockBadge style={styles.lock} />}
             </View>
           </OptionTile>
@@ -51,5 +56,13 @@ const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap'},
   cell: {width: `${100 / COLUMN_COUNT}%`, flexDirection: 'row'},
   thumbnail: {marginVertical: 2},
+  // The middle of a paper has no artwork to cover.
+  seasonal: {
+    position: 'absolute',
+    top: '38%',
+    alignSelf: 'center',
+    height: 16,
+    paddingHorizontal: SPACING.xs,
+  },
   lock: {right: -6, bottom: -4},
 });

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {TrashButton} from './trash_button';
+import {TextButton} from '../controls/text_button';
 import {useTrashActions} from './use_trash_actions';
 
 export function EmptyTrashButton() {
@@ -8,10 +8,12 @@ export function EmptyTrashButton() {
   const {t} = useTranslation();
 
   return (
-    <TrashButton
+    <TextButton
       label={t('trash.emptyTrashShort')}
       aria-label={t('trash.emptyTrash')}
       color="danger"
+      textVariant="body"
+      isCompact
       onPress={emptyTrash}
     />
   );

@@ -9,7 +9,7 @@ import {getNoteHeading} from '../../utils/note_records';
 import {getRemainingTrashDays, getTrashStartTime} from '../../utils/trash';
 import {NoteCell} from '../cells/note_cell';
 import {AppText} from '../controls/app_text';
-import {TrashButton} from './trash_button';
+import {TextButton} from '../controls/text_button';
 import {useTrashActions} from './use_trash_actions';
 
 const EXPIRY_WARNING_DAYS = 3;
@@ -18,22 +18,27 @@ export const TrashCell = memo(function TrashCell({note, now}) {
   const colors = useColors();
   const {restoreNote, purgeNote} = useTrashActions();
   const {t} = useTranslation();
+  const heading = getNoteHeading(note) || t('common.untitled');
   const remainingDays = getRemainingTrashDays(getTrashStartTime(note), now);
 
   const footer = (
     <View style={[styles.footer, {borderColor: colors.border}]}>
-      <TrashButton
+      <TextButton
         icon={Undo2}
         label={t('trash.restore')}
         color="text"
+        isCompact
+        accessibilityHint={heading}
         onPress={() => restoreNote(note.id)}
         style={styles.button}
       />
       <View style={[styles.separator, {backgroundColor: colors.border}]} />
-      <TrashButton
+      <TextButton
         icon={Trash}
         label={t('trash.deleteForever')}
         color="danger"
+        isCompact
+        accessibilityHint={heading}
         onPress={() => purgeNote(note.id)}
         style={styles.button}
       />
@@ -43,7 +48,7 @@ export const TrashCell = memo(function TrashCell({note, now}) {
   return (
     <NoteCell note={note} footer={footer}>
       <AppText variant="bodyStrong" numberOfLines={2}>
-        {getNoteHeading(note) || t('common.untitled')}
+        {heading}
       </AppText>
       <AppText
         variant="secondary"
@@ -56,6 +61,6 @@ export const TrashCell = memo(function TrashCell({note, now}) {
 
 const styles = StyleSheet.create({
   footer: {flexDirection: 'row', borderTopWidth: 1},
-  button: {flex: 1},
+  button: {flexGrow: 1, flexShrink: 1},
   separator: {width: 1},
 });

@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -7,7 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../theme/colors';
-import {SPACING} from '../../theme/metrics';
+import {SIZES, SPACING} from '../../theme/metrics';
 import {getNoteHeading} from '../../utils/note_records';
 import {AppText} from '../controls/app_text';
 import {Icon} from '../controls/icon';
@@ -70,6 +71,9 @@ export const WidgetBindingCell = observer(function WidgetBindingCell({
       {isLocked && <Icon icon={Lock} color="secondary" />}
       {isSelectable && !isLocked && (
         <Icon icon={CircleCheck} color="accentText" />
+      )}
+      {!isSelectable && note && (
+        <Icon icon={ChevronRight} color="secondary" size={SIZES.smallIcon} />
       )}
     </Pressable>
   );

@@ -1,16 +1,13 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
-import {SPACING} from '../../theme/metrics';
-import {PaperStack} from '../board/paper_stack';
-import {Banner} from '../controls/banner';
+import {BoardLoadError} from '../board/board_load_error';
 import {Button} from '../controls/button';
 import {EmptyState} from '../controls/empty_state';
 import {LoadingIndicator} from '../controls/loading_indicator';
+import {PaperStack} from '../controls/paper_stack';
 import {useServices} from '../hooks/use_services';
 import {useStore} from '../hooks/use_store';
 import {WidgetNotePicker} from './widget_note_picker';
@@ -41,13 +38,9 @@ export const WidgetConfigurationContent = observer(
 
     if (notes.loadState === 'failed') {
       return (
-        <Banner
-          icon={CircleAlert}
-          tone="danger"
-          message={t('board.readFailedTitle')}
-          actionLabel={t('common.retry')}
-          onAction={() => store.loadNotes()}
-          style={styles.banner}
+        <BoardLoadError
+          loadError={notes.loadError}
+          onRetry={() => store.loadNotes()}
         />
       );
     }
@@ -92,7 +85,3 @@ export const WidgetConfigurationContent = observer(
     );
   },
 );
-
-const styles = StyleSheet.create({
-  banner: {margin: SPACING.lg},
-});

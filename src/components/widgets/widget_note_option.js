@@ -3,13 +3,14 @@ import {ActivityIndicator, Pressable, StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../theme/colors';
 import {OPACITY, SHADOWS, SIZES, SPACING} from '../../theme/metrics';
+import {getCardSide} from '../../utils/board_geometry';
 import {getNoteHeading} from '../../utils/note_records';
-import {NoteCard} from '../note/note_card';
+import {ScaledNoteCard} from '../board/scaled_note_card';
 
 export function WidgetNoteOption({note, size, isBusy, isDisabled, onPress}) {
   const colors = useColors();
   const {t} = useTranslation();
-  const cardSide = size - 2 * SPACING.sm;
+  const scale = (size - 2 * SPACING.sm) / getCardSide(note.cardSize);
 
   return (
     <Pressable
@@ -23,7 +24,7 @@ export function WidgetNoteOption({note, size, isBusy, isDisabled, onPress}) {
         pressed && styles.pressed,
         isDisabled && !isBusy && styles.disabled,
       ]}>
-      <NoteCard note={note} width={cardSide} height={cardSide} />
+      <ScaledNoteCard note={note} cardSize={note.cardSize} scale={scale} />
       {isBusy && (
         <View style={[styles.progress, {backgroundColor: colors.surface}]}>
           <ActivityIndicator color={colors.accentText} />

@@ -5,11 +5,11 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
 import {AccountForm} from '../../components/account/account_form';
-import {FooterButton} from '../../components/account/footer_button';
 import {PasswordField} from '../../components/account/password_field';
 import {useAccountForm} from '../../components/account/use_account_form';
 import {useReturnToSettings} from '../../components/account/use_return_to_settings';
-import {PaperStack} from '../../components/board/paper_stack';
+import {PaperStack} from '../../components/controls/paper_stack';
+import {TextButton} from '../../components/controls/text_button';
 import {useServices} from '../../components/hooks/use_services';
 import {useStore} from '../../components/hooks/use_store';
 
@@ -44,7 +44,6 @@ export const DeleteAccountScreen = observer(function DeleteAccountScreen({
       illustration={
         <PaperStack
           themeIds={['receipt', 'hanji', 'kraft']}
-          attachment="tape"
           text={t('account.deleteNote')}
         />
       }
@@ -53,7 +52,7 @@ export const DeleteAccountScreen = observer(function DeleteAccountScreen({
       submitLabel={t('account.delete')}
       submitVariant="danger"
       footer={
-        <FooterButton
+        <TextButton
           label={t('account.keepAccount')}
           onPress={returnToSettings}
         />

@@ -5,11 +5,11 @@ import {useTranslation} from 'react-i18next';
 
 import {AccountForm} from '../../components/account/account_form';
 import {EmailField} from '../../components/account/email_field';
-import {FooterButton} from '../../components/account/footer_button';
 import {PasswordField} from '../../components/account/password_field';
 import {useAccountForm} from '../../components/account/use_account_form';
 import {useReturnToSettings} from '../../components/account/use_return_to_settings';
-import {PaperStack} from '../../components/board/paper_stack';
+import {PaperStack} from '../../components/controls/paper_stack';
+import {TextButton} from '../../components/controls/text_button';
 import {useStore} from '../../components/hooks/use_store';
 
 export const SignInScreen = observer(function SignInScreen({
@@ -44,7 +44,6 @@ export const SignInScreen = observer(function SignInScreen({
       illustration={
         <PaperStack
           themeIds={['airmail', 'classic', 'cherry_blossom']}
-          attachment="pin"
           text={t('account.signInNote')}
         />
       }
@@ -57,11 +56,11 @@ export const SignInScreen = observer(function SignInScreen({
       submitLabel={t('account.signIn')}
       footer={
         <>
-          <FooterButton
+          <TextButton
             label={t('account.openSignUp')}
             onPress={() => openScreen('SignUp')}
           />
-          <FooterButton
+          <TextButton
             label={t('account.forgotPassword')}
             onPress={() => openScreen('ResetPassword')}
           />

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 
 import {AccountForm} from '../../components/account/account_form';
 import {EmailField} from '../../components/account/email_field';
-import {FooterButton} from '../../components/account/footer_button';
 import {PasswordField} from '../../components/account/password_field';
 import {useAccountForm} from '../../components/account/use_account_form';
 import {useReturnToSettings} from '../../components/account/use_return_to_settings';
-import {PaperStack} from '../../components/board/paper_stack';
+import {PaperStack} from '../../components/controls/paper_stack';
+import {TextButton} from '../../components/controls/text_button';
 import {useStore} from '../../components/hooks/use_store';
 
 export function SignUpScreen({navigation, route}) {
@@ -38,7 +38,7 @@ export function SignUpScreen({navigation, route}) {
       message={t('account.signUpMessage')}
       submitLabel={t('account.signUp')}
       footer={
-        <FooterButton label={t('account.openSignIn')} onPress={openSignIn} />
+        <TextButton label={t('account.openSignIn')} onPress={openSignIn} />
       }>
       <EmailField form={form} nextFieldName="password" />
       <PasswordField form={form} label={t('account.password')} isNew />

@@ -40,11 +40,11 @@ export function PremiumScreen() {
 
 const styles = StyleSheet.create({
   screen: {flex: 1},
-  content: {paddingBottom: SPACING.lg},
+  content: {flexGrow: 1},
   titles: {
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.xl,
+    paddingBottom: SPACING.lg,
   },
   centered: {textAlign: 'center'},
 });

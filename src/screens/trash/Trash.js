@@ -3,9 +3,9 @@ import {observer} from 'mobx-react';
 import {useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {PaperStack} from '../../components/board/paper_stack';
 import {NoteList} from '../../components/cells/note_list';
 import {EmptyState} from '../../components/controls/empty_state';
+import {PaperStack} from '../../components/controls/paper_stack';
 import {WriteErrorBanner} from '../../components/controls/write_error_banner';
 import {createHeaderOptions} from '../../components/header/header_options';
 import {useStore} from '../../components/hooks/use_store';

@@ -28,7 +28,11 @@ export function WidgetConfigurationScreen({widgetId, width, height}) {
           label={t('common.cancel')}
           onPress={() => widgetStorage.cancelConfiguration()}
         />
-        <AppText role="heading" variant="bodyStrong" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="bodyStrong"
+          isCompact
+          style={styles.title}>
           {t('widgets.emptyTitle')}
         </AppText>
       </View>

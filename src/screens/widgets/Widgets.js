@@ -1,17 +1,21 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {CellGroup} from '../../components/cells/cell_group';
+import {IllustratedHeading} from '../../components/controls/illustrated_heading';
+import {PaperStack} from '../../components/controls/paper_stack';
 import {ScrollScreen} from '../../components/controls/scroll_screen';
 import {useServices} from '../../components/hooks/use_services';
 import {useStore} from '../../components/hooks/use_store';
-import {NoWidgetsHeader} from '../../components/widgets/no_widgets_header';
 import {WidgetBindingCell} from '../../components/widgets/widget_binding_cell';
 import {WidgetGuide} from '../../components/widgets/widget_guide';
 import {WidgetLimitBanner} from '../../components/widgets/widget_limit_banner';
 import {SPACING} from '../../theme/metrics';
+
+const THEME_IDS = ['airmail', 'classic', 'cherry_blossom'];
 
 export const WidgetsScreen = observer(function WidgetsScreen({navigation}) {
   const {widgets} = useStore();
@@ -34,7 +38,11 @@ export const WidgetsScreen = observer(function WidgetsScreen({navigation}) {
   return (
     <ScrollScreen>
       {widgets.bindings.length === 0 ? (
-        <NoWidgetsHeader />
+        <IllustratedHeading
+          illustration={<PaperStack themeIds={THEME_IDS} icon={LayoutGrid} />}
+          title={t('widgets.noWidgetsTitle')}
+          message={t('widgets.noWidgetsMessage')}
+        />
       ) : (
         <CellGroup
           title={t('widgets.onHomeScreen')}

@@ -1,9 +1,11 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {Icon} from '../controls/icon';
 import {PaperSample} from '../note/paper_sample';
+import {Icon} from './icon';
 
-const DEFAULT_SIZE = 146;
+const DEFAULT_MAX_SIZE = 146;
+// Leaves room for the message and its button on a short screen.
+const SIZE_TO_WINDOW_HEIGHT_RATIO = 0.19;
 // Multiples of the front paper's size.
 const STACK_WIDTH_RATIO = 1.86;
 const STACK_HEIGHT_RATIO = 1.12;
@@ -12,9 +14,11 @@ const ICON_RATIO = 0.38;
 
 /**
  * The illustration of an empty state. `themeIds` are the left, front and right
- * papers. The front one has `size` and shows `text` or `icon`.
+ * papers. The front one shows `text` or `icon`.
  */
-export function PaperStack({themeIds, size = DEFAULT_SIZE, text, icon}) {
+export function PaperStack({themeIds, maxSize = DEFAULT_MAX_SIZE, text, icon}) {
+  const {height} = useWindowDimensions();
+  const size = Math.min(maxSize, height * SIZE_TO_WINDOW_HEIGHT_RATIO);
   const [leftThemeId, frontThemeId, rightThemeId] = themeIds;
   const stackSize = {
     width: size * STACK_WIDTH_RATIO,
