@@ -2,9 +2,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../theme/colors';
 import {OPACITY, RADIUS, SPACING} from '../../theme/metrics';
-import {ScaledNoteCard} from '../board/scaled_note_card';
-
-const THUMBNAIL_SCALE = 0.37;
+import {NoteThumbnail} from '../note/note_thumbnail';
 
 /**
  * A list row with the paper of `note`. `children` are its labels, `accessory`
@@ -34,9 +32,7 @@ export function NoteCell({
           onPress && pressed && styles.pressed,
         ]}
         {...pressableProps}>
-        <View aria-hidden style={styles.thumbnail}>
-          <ScaledNoteCard note={note} cardSize="M" scale={THUMBNAIL_SCALE} />
-        </View>
+        <NoteThumbnail note={note} />
         <View style={styles.labels}>{children}</View>
         {accessory}
       </Pressable>
@@ -58,7 +54,6 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     padding: SPACING.md,
   },
-  thumbnail: {pointerEvents: 'none'},
   labels: {flex: 1},
   pressed: {opacity: OPACITY.pressed},
 });
