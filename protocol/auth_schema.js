@@ -10,7 +10,7 @@ const MAX_EMAIL_LENGTH = 254;
 const MAX_LANGUAGE_TAG_LENGTH = 35;
 const RESET_CODE_PATTERN = new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`);
 
-// NFKC maps the full-width characters of a CJK keyboard to ASCII. z.email()
+// NFKC maps the full-width characters of a CJK keyboard to ASCII. The pattern
 // excludes every character that separates recipients in a mail header.
 const emailSchema = z
   .string()
@@ -18,7 +18,11 @@ const emailSchema = z
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH)
-  .pipe(z.email());
+  .pipe(
+    z
+      .email({pattern: z.regexes.html5Email})
+      .regex(/@.+\./, 'Expected a domain with a dot'),
+  );
 
 const currentPasswordSchema = z
   .string()
