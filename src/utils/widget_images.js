@@ -1,18 +1,7 @@
+import {hashText} from './text_hash';
+
 // Increment when NoteCard's look changes, so that an update recaptures.
 const RENDERER_VERSION = 1;
-
-// A prime below 2³², and a prime above every code unit. Their product is exact.
-const HASH_MODULUS = 4294967291;
-const HASH_BASE = 1000003;
-
-// uuid.v5 overflows the stack on the text of a long note.
-function hashText(text) {
-  let hash = 0;
-  for (let index = 0; index < text.length; index += 1) {
-    hash = (hash * HASH_BASE + text.charCodeAt(index)) % HASH_MODULUS;
-  }
-  return hash.toString(16);
-}
 
 /**
  * Returns a hash of everything that a capture of `note` shows. Checked state,
