@@ -94,5 +94,6 @@ test('widgets without their files', async ({page}) => {
     const notePath = `notes/${widgets.bindings[1].noteId}.json`;
     await window.previewServices.widgetStorage.removeFile(notePath);
   });
+  await emitDeviceEvent(page, 'reloadWidgets');
   await captureHomeScreen(page, appFrame, 'home-screen-fallback');
 });

@@ -8,18 +8,30 @@ const VARIANTS = {
   primary: {background: 'accent', color: 'onAccent'},
   secondary: {background: 'accentTint', color: 'accentText'},
   danger: {background: 'dangerTint', color: 'danger'},
+  disabled: {background: 'fill', color: 'secondary'},
 };
 
 /** A filled TextButton. */
-export function Button({variant = 'primary', style, ...buttonProps}) {
+export function Button({
+  variant = 'primary',
+  isDisabled = false,
+  style,
+  ...buttonProps
+}) {
   const colors = useColors();
-  const {background, color} = VARIANTS[variant];
+  const {background, color} = VARIANTS[isDisabled ? 'disabled' : variant];
 
   return (
     <TextButton
       color={color}
+      isDisabled={isDisabled}
       textVariant="bodyStrong"
-      style={[styles.button, {backgroundColor: colors[background]}, style]}
+      style={[
+        styles.button,
+        {backgroundColor: colors[background]},
+        isDisabled && styles.disabled,
+        style,
+      ]}
       {...buttonProps}
     />
   );
@@ -32,4 +44,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
   },
+  // Fading the fill as well would make the label unreadable.
+  disabled: {opacity: 1},
 });

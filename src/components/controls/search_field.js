@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: SIZES.target,
     paddingHorizontal: SPACING.sm,
-    paddingVertical: 0,
+    paddingVertical: SPACING.sm,
     fontSize: TEXT_STYLES.body.fontSize,
   },
 });

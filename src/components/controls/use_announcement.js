@@ -1,9 +1,11 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
-/** Makes a screen reader speak `message`. iOS has no live regions. */
+/** Makes a screen reader speak `message`, if any. iOS has no live regions. */
 export function useAnnouncement(message) {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
   }, [message]);
 }

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../controls/empty_state';
 import {PaperStack} from '../controls/paper_stack';
+import {useAnnouncement} from '../controls/use_announcement';
 
 // Leaves the title above the keyboard.
 const MAX_PAPER_SIZE = 104;
@@ -21,6 +22,7 @@ const NO_RESULTS = {
 export function SearchEmptyState({hasQuery}) {
   const {t} = useTranslation();
   const {icon, titleKey, messageKey} = hasQuery ? NO_RESULTS : PROMPT;
+  useAnnouncement(hasQuery ? t(titleKey) : null);
 
   return (
     <EmptyState

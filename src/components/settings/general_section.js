@@ -13,7 +13,7 @@ import {useStore} from '../hooks/use_store';
 import {PaperSample} from '../note/paper_sample';
 import {SHEET_IDS} from '../sheets/sheet_ids';
 
-const THUMBNAIL_SIZE = 26;
+const THUMBNAIL_SIZE = 22;
 
 export const GeneralSection = observer(function GeneralSection() {
   const navigation = useNavigation();

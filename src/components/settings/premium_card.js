@@ -13,7 +13,7 @@ import {Icon} from '../controls/icon';
 import {useStore} from '../hooks/use_store';
 import {PURCHASE_MESSAGES} from '../premium/purchase_messages';
 
-const APP_ICON_SIZE = 56;
+const APP_ICON_SIZE = 52;
 
 const STATUS_BY_PURCHASE_STATE = {
   none: {icon: ChevronRight, messageKey: 'premium.summary'},

@@ -10,7 +10,7 @@ import {StyleOptions} from '../style/style_options';
 import {ThemeGrid} from '../style/theme_grid';
 import {Sheet} from './sheet';
 
-const CONTENT_HEIGHT = 556;
+const CONTENT_HEIGHT = 560;
 // Keeps the first lines of the note visible above the sheet.
 const MIN_TOP_CLEARANCE = 212;
 
