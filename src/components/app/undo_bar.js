@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useColors} from '../../theme/colors';
-import {OPACITY, RADIUS, SHADOWS, SIZES, SPACING} from '../../theme/metrics';
+import {RADIUS, SHADOWS, SIZES, SPACING} from '../../theme/metrics';
 import {AppText} from '../controls/app_text';
+import {TextButton} from '../controls/text_button';
 
 export function UndoBar({message, onUndo}) {
   const colors = useColors();
@@ -20,14 +21,12 @@ export function UndoBar({message, onUndo}) {
         <AppText variant="secondary" color="inverseText" style={styles.message}>
           {message}
         </AppText>
-        <Pressable
-          role="button"
+        <TextButton
+          label={t('common.undo')}
+          color="inverseAccent"
           onPress={onUndo}
-          style={({pressed}) => [styles.button, pressed && styles.pressed]}>
-          <AppText variant="secondaryStrong" color="inverseAccent">
-            {t('common.undo')}
-          </AppText>
-        </Pressable>
+          style={styles.button}
+        />
       </Animated.View>
     </View>
   );
@@ -50,10 +49,5 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.high,
   },
   message: {flex: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.sm},
-  button: {
-    minHeight: SIZES.row,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
-  },
-  pressed: {opacity: OPACITY.pressed},
+  button: {minHeight: SIZES.row, paddingHorizontal: SPACING.lg},
 });
