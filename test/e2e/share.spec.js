@@ -22,7 +22,10 @@ async function shareImage(page) {
 async function captureUnscaledPreview(page) {
   const style = `
     :has(> [data-testid="share-image"]) {transform: none !important}
-    [role="img"]:has([data-testid="share-image"]) {height: auto !important}`;
+    [role="img"] > :has([data-testid="share-image"]) {
+      width: auto !important;
+      height: auto !important;
+    }`;
   return sharp(await page.getByTestId('share-image').screenshot({style}));
 }
 
