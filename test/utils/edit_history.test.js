@@ -12,17 +12,15 @@ function buildDraft(text, title = '') {
 }
 
 function recordDrafts(drafts, intervalMs = 100) {
-  return drafts
-    .slice(1)
-    .reduce(
-      (history, draft, index) =>
-        recordEdit(history, {
-          previousDraft: drafts[index],
-          draft,
-          now: index * intervalMs,
-        }),
-      EMPTY_HISTORY,
-    );
+  return drafts.slice(1).reduce(
+    (history, draft, index) =>
+      recordEdit(history, {
+        previousDraft: drafts[index],
+        draft,
+        now: index * intervalMs,
+      }),
+    EMPTY_HISTORY,
+  );
 }
 
 function getSnapshotTexts(texts, intervalMs) {
