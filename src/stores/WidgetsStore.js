@@ -1,11 +1,11 @@
 import {reaction} from 'mobx';
 import {addDisposer, flow, getEnv, getRoot} from 'mobx-state-tree';
 
+import {createTaskQueue} from '../utils/task_queue';
 import {selectNewestNotes, updateNewestNotes} from '../utils/widget_notes';
 import {createCaptureQueue} from './widgets/capture_queue';
 import {PublishedNotesModel} from './widgets/PublishedNotesModel';
 import {createSnapshotPublisher} from './widgets/snapshot_publisher';
-import {createTaskQueue} from '../utils/task_queue';
 import {mergeToggleFiles} from './widgets/toggle_merge';
 
 export const WidgetsStore = PublishedNotesModel.named('WidgetsStore')

@@ -1,11 +1,10 @@
-import './gallery.css';
-
 import {I18nextProvider} from 'react-i18next';
 
 import {NoteCard} from '../../../src/components/note/note_card';
 import {getPaperTheme} from '../../../src/components/paper/paper_themes';
 import {createI18n} from '../../../src/locales';
 import {urlParameters} from '../preview_device';
+import './gallery.css';
 import {GALLERY_SECTIONS} from './gallery_sections';
 
 const i18n = createI18n('en');

@@ -1,9 +1,8 @@
-import './preview_services.css';
-
 import {lightFormat} from 'date-fns/lightFormat';
 import {useColorScheme} from 'react-native';
 
 import {useColors} from '../../../src/theme/colors';
+import './preview_services.css';
 
 export function PreviewDatePicker({label, timestamp, onChange}) {
   const colors = useColors();

@@ -1,7 +1,6 @@
-import './preview_services.css';
-
 import appIcon from '../../../assets/icon/app_icon.png';
 import {createElement} from '../dom_elements';
+import './preview_services.css';
 
 function createBanner({noteId, title, body}, {onOpen, onDismiss}) {
   const openButton = createElement(

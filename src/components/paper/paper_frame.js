@@ -4,8 +4,8 @@ import Svg, {Path} from 'react-native-svg';
 import {createRectPath} from '../../utils/svg_paths';
 import {createTextureTiles} from './paper_textures';
 import {ClipGroup} from './parts/clip_group';
-import {FrameImageProbes} from './parts/frame_image_probes';
 import {FrameImage} from './parts/frame_image';
+import {FrameImageProbes} from './parts/frame_image_probes';
 import {
   OUTLINE_SHADOW_LAYERS,
   Shadow,

@@ -1,9 +1,9 @@
 import {addDisposer, getEnv, isAlive} from 'mobx-state-tree';
 
 import {SECOND_MS} from '../../utils/durations';
+import {createTaskQueue} from '../../utils/task_queue';
 import {getImageKey} from '../../utils/widget_images';
 import {captureCard} from './card_capture';
-import {createTaskQueue} from '../../utils/task_queue';
 
 // Coalesces a burst of changes, such as a drag of the text size slider.
 const BOUND_CAPTURE_DELAY_MS = 250;

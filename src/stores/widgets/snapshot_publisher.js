@@ -1,6 +1,7 @@
 import {addDisposer, getEnv, isAlive} from 'mobx-state-tree';
 
 import {SECOND_MS} from '../../utils/durations';
+import {createTaskQueue} from '../../utils/task_queue';
 import {getNotePath, MANIFEST_PATH} from '../../utils/widget_files';
 import {
   createImageEntry,
@@ -13,7 +14,6 @@ import {
   createPickerRow,
 } from './snapshot_contents';
 import {createSnapshotDirectory} from './snapshot_directory';
-import {createTaskQueue} from '../../utils/task_queue';
 
 const PUBLISH_RETRY_DELAY_MS = 5 * SECOND_MS;
 
