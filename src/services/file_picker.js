@@ -1,22 +1,16 @@
 import {
   CachesDirectoryPath,
   copyFile,
-  exists,
   pickFile,
   readFile,
   stat,
-  unlink,
 } from '@dr.pogodin/react-native-fs';
+
+import {removePath} from './file_removal';
 
 // The picked file is read through a copy: stat fails on Android's content URIs
 // and readFile fails on the bookmark URIs of iOS.
 const COPY_PATH = `${CachesDirectoryPath}/picked_file`;
-
-async function removeCopy() {
-  if (await exists(COPY_PATH)) {
-    await unlink(COPY_PATH);
-  }
-}
 
 export const filePicker = {
   /**
@@ -30,7 +24,7 @@ export const filePicker = {
       return {status: 'cancelled'};
     }
     // copyFile on iOS does not replace a copy that a crash left behind.
-    await removeCopy();
+    await removePath(COPY_PATH);
     try {
       await copyFile(uri, COPY_PATH);
       const {size} = await stat(COPY_PATH);
@@ -39,7 +33,7 @@ export const filePicker = {
       }
       return {status: 'picked', contents: await readFile(COPY_PATH, 'utf8')};
     } finally {
-      await removeCopy();
+      await removePath(COPY_PATH);
     }
   },
 };

@@ -1,13 +1,13 @@
 import {
   CachesDirectoryPath,
   copyFile,
-  exists,
   mkdir,
-  unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
 import Share from 'react-native-share';
+
+import {removePath} from './file_removal';
 
 // Android shares only files in the cache directory.
 const SHARE_DIRECTORY = `${CachesDirectoryPath}/shared`;
@@ -17,10 +17,8 @@ async function openShareDialog(options) {
   return success ? 'shared' : 'cancelled';
 }
 
-async function removeSharedFiles() {
-  if (await exists(SHARE_DIRECTORY)) {
-    await unlink(SHARE_DIRECTORY);
-  }
+function removeSharedFiles() {
+  return removePath(SHARE_DIRECTORY);
 }
 
 async function shareFile({fileName, mimeType}, createFile) {

@@ -2,6 +2,7 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import {Dimensions, Linking, NativeModules, Platform} from 'react-native';
 
 import {getDefaultWidgetDimensions} from '../utils/widget_sizes';
+import {removePath} from './file_removal';
 
 /** Every `path` and `directory` is relative to the shared widget directory. */
 export function createWidgetStorage() {
@@ -14,10 +15,7 @@ export function createWidgetStorage() {
   }
 
   async function removeFile(path) {
-    const absolutePath = await resolvePath(path);
-    if (await fs.exists(absolutePath)) {
-      await fs.unlink(absolutePath);
-    }
+    await removePath(await resolvePath(path));
   }
 
   return {

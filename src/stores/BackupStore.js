@@ -13,6 +13,7 @@ import {
   createImportedRecord,
   positionImportedNotes,
 } from '../utils/backup_merge';
+import {waitForTimeout} from '../utils/timers';
 
 const NOTES_PER_YIELD = 200;
 
@@ -40,7 +41,7 @@ export const BackupStore = types
       for (const [index, item] of items.entries()) {
         if (index > 0 && index % NOTES_PER_YIELD === 0) {
           self.setProgress(index / items.length);
-          await new Promise(resolve => setTimeout(resolve, 0));
+          await waitForTimeout(0);
         }
         processItem(item, index);
       }

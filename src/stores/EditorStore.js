@@ -45,7 +45,7 @@ export const EditorStore = DraftModel.named('EditorStore')
     addDisposer(self, stopObservingNote);
 
     function isNoteActive() {
-      return getRoot(self).notes.getNote(self.noteId)?.deletedAt === null;
+      return getRoot(self).notes.getActiveNote(self.noteId) !== undefined;
     }
 
     function hasUnsavedEdits() {

@@ -20,6 +20,10 @@ export const NotesStore = NoteRecordsModel.named('NotesStore')
       const record = self.getRecord(id);
       return record && !isTombstone(record) ? record : undefined;
     },
+    getActiveNote(id) {
+      const record = self.getRecord(id);
+      return record?.deletedAt === null ? record : undefined;
+    },
     // A tombstone has no deletedAt, so it is in neither list.
     get activeNotes() {
       return self.getAllRecords().filter(record => record.deletedAt === null);

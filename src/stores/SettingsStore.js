@@ -1,17 +1,10 @@
 import {reaction} from 'mobx';
-import {
-  addDisposer,
-  applySnapshot,
-  flow,
-  getEnv,
-  getRoot,
-  getSnapshot,
-  types,
-} from 'mobx-state-tree';
+import {addDisposer, getEnv, getRoot, types} from 'mobx-state-tree';
 
 import {createI18n} from '../locales';
 import {LANGUAGE_NAMES, resolveLanguage} from '../utils/languages';
 import {NOTE_DEFAULTS} from '../utils/note_records';
+import {loadModel, saveModel} from './model_storage';
 
 const STORAGE_KEY = 'settings';
 
@@ -41,7 +34,7 @@ export const SettingsStore = types
     },
   }))
   .actions(self => {
-    const {storage, locale} = getEnv(self);
+    const {locale} = getEnv(self);
 
     return {
       afterCreate() {
@@ -52,26 +45,13 @@ export const SettingsStore = types
         addDisposer(self, stopReaction);
       },
 
-      loadSettings: flow(function* () {
-        try {
-          const json = yield storage.getItem(STORAGE_KEY);
-          applySnapshot(self, JSON.parse(json) ?? {});
-        } catch {
-          // Unreadable settings must not keep the notes from opening.
-          applySnapshot(self, {});
-        }
-      }),
+      loadSettings: () => loadModel(self, STORAGE_KEY),
 
       /** Applies `changes` at once. Resolves to whether they were stored. */
-      updateSettings: flow(function* (changes) {
+      updateSettings(changes) {
         Object.assign(self, changes);
-        try {
-          yield storage.setItem(STORAGE_KEY, JSON.stringify(getSnapshot(self)));
-          return true;
-        } catch {
-          return false;
-        }
-      }),
+        return saveModel(self, STORAGE_KEY);
+      },
 
       refreshSystemLanguage() {
         self.systemLanguage = resolveLanguage(locale.getLanguageTags());

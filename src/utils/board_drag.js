@@ -1,15 +1,11 @@
 import {BOARD_WIDTH, MIN_CARD_INSET} from './board_geometry';
+import {clampValue} from './numbers';
 
 // In points. Below the slop of both platforms' scroll views, so that a drag is
 // recognised before a scroll.
 export const DRAG_THRESHOLD = 7;
 const EDGE_ZONE_HEIGHT = 80;
 const MAX_EDGE_SCROLL_POINTS_PER_MS = 0.9;
-
-function clampValue(value, min, max) {
-  'worklet';
-  return Math.max(min, Math.min(value, max));
-}
 
 /** Returns 'pending', 'drag' or 'scroll' for a move that starts on a card. */
 export function classifyMove(translation, isScrollable) {

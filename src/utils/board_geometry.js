@@ -1,3 +1,5 @@
+import {clampValue} from './numbers';
+
 // Lengths are in board units, which the Board scales to the screen.
 export const BOARD_WIDTH = 390;
 export const BOARD_MARGIN = 16;
@@ -30,10 +32,14 @@ export function createCard(note) {
   const maxX = BOARD_WIDTH - MIN_CARD_INSET - side;
   return {
     note,
-    x: Math.min(Math.max(note.x, MIN_CARD_INSET), maxX),
+    x: clampValue(note.x, MIN_CARD_INSET, maxX),
     y: Math.max(note.y, MIN_CARD_INSET),
     side,
   };
+}
+
+export function getCardsBottom(cards) {
+  return cards.reduce((max, card) => Math.max(max, card.y + card.side), 0);
 }
 
 /** Returns the note changes that resize a card within the right margin. */

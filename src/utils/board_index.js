@@ -1,6 +1,7 @@
 import {
   CARD_CELL_SPANS,
   createCard,
+  getCardsBottom,
   getCardSide,
   getNearestCellIndex,
   GRID_COLUMN_COUNT,
@@ -15,10 +16,6 @@ const MAX_HEIGHT_PER_CARD = CARD_CELL_SPANS.L * GRID_PITCH;
 // About twelve screens.
 const MAX_EMPTY_HEIGHT = 10000;
 
-function getBottom(cards) {
-  return cards.reduce((max, card) => Math.max(max, card.y + card.side), 0);
-}
-
 // Sync and import accept a y that is too far down to scroll to. Such outliers
 // are shown arranged below the other cards; their stored position is unchanged.
 function createReachableCards(notes) {
@@ -32,7 +29,7 @@ function createReachableCards(notes) {
       outliersById.set(note.id, note);
     }
   }
-  const offsetY = Math.ceil(getBottom(cards) / GRID_PITCH) * GRID_PITCH;
+  const offsetY = Math.ceil(getCardsBottom(cards) / GRID_PITCH) * GRID_PITCH;
   for (const {id, x, y} of arrangeNotes([...outliersById.values()])) {
     cards.push({...createCard(outliersById.get(id)), x, y: y + offsetY});
   }
@@ -85,7 +82,7 @@ export function createBoardIndex(notes) {
   return {
     cards,
     buckets: buckets.map(cullOccludedCards),
-    bottom: getBottom(cards),
+    bottom: getCardsBottom(cards),
   };
 }
 

@@ -1,4 +1,5 @@
 import {BOARD_WIDTH, GRID_PITCH, MIN_CARD_INSET} from './board_geometry';
+import {clampValue} from './numbers';
 
 // A tablet's width in portrait. A wider viewport centres the Board.
 const MAX_CONTENT_WIDTH = 840;
@@ -37,5 +38,5 @@ export function getRevealOffset(card, scrollOffset, metrics) {
     return scrollOffset;
   }
   const centeredOffset = (top + bottom - viewportHeight) / 2;
-  return Math.max(0, Math.min(centeredOffset, maxScrollOffset));
+  return clampValue(centeredOffset, 0, maxScrollOffset);
 }

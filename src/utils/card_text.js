@@ -1,3 +1,5 @@
+import {getBlockText} from '@paperpin/protocol/note_fields';
+
 import {truncateText} from './graphemes';
 
 // A lower bound of the width that text takes per UTF-16 code unit, reached by
@@ -64,10 +66,7 @@ export function createExcerpt({title, body}, textArea, metrics) {
       ...block,
       runs: truncateRuns(block.runs, remainingLength),
     });
-    remainingLength -= block.runs.reduce(
-      (sum, run) => sum + run.text.length,
-      0,
-    );
+    remainingLength -= getBlockText(block).length;
     if (remainingLength < 0) {
       break;
     }

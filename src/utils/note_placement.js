@@ -3,15 +3,14 @@ import {MAX_COORDINATE} from '@paperpin/protocol/note_limits';
 import {
   BOARD_MARGIN,
   createCard,
+  getCardsBottom,
   GRID_GUTTER,
   GRID_PITCH,
 } from './board_geometry';
 import {arrangeNotes, findFreeSlot} from './board_layout';
 
 function getOccupiedGridHeight(notes) {
-  const bottom = notes
-    .map(createCard)
-    .reduce((maximum, card) => Math.max(maximum, card.y + card.side), 0);
+  const bottom = getCardsBottom(notes.map(createCard));
   const rowCount = Math.ceil(
     (bottom + GRID_GUTTER / 2 - BOARD_MARGIN) / GRID_PITCH,
   );

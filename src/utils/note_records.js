@@ -27,6 +27,10 @@ export function isNoteEmpty(note) {
   return note.title.trim() === '' && note.plainText.trim() === '';
 }
 
+export function compareNewestFirst(first, second) {
+  return second.updatedAt - first.updatedAt;
+}
+
 /** Returns the title, or else the first line with text, or else ''. */
 export function getNoteHeading(note) {
   const [firstLine = ''] = FIRST_TEXT_LINE_PATTERN.exec(note.plainText) ?? [];

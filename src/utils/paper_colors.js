@@ -12,8 +12,14 @@ const DARK_NEUTRAL_COLOR = '#22201E';
 const LIGHT_NEUTRAL_COLOR = '#FFFBF2';
 const MAX_DARK_LUMINANCE = 0.2;
 const MIN_THEME_TEXT_CONTRAST = 7;
-const MIN_CHECKED_TEXT_CONTRAST = 5.6;
-const CHECKED_TEXT_MIX_RATIOS = [0.3, 0.25, 0.2, 0.15, 0.1, 0.05];
+const CHECKED_TEXT_FADE = {
+  mixRatios: [0.3, 0.25, 0.2, 0.15, 0.1, 0.05],
+  minContrast: 5.6,
+};
+const PLACEHOLDER_FADE = {
+  mixRatios: [0.4, 0.35, 0.3, 0.25, 0.2, 0.15],
+  minContrast: 4.5,
+};
 
 export function getContrastRatio(firstColor, secondColor) {
   return colord(firstColor).contrast(secondColor);
@@ -59,13 +65,21 @@ export function getTextColor(theme, paperColor) {
   return isReadable ? theme.textColor : getNeutralColor(paperColor);
 }
 
-/** Mixes `textColor` towards `paperColor` as far as it stays readable. */
-export function getCheckedTextColor(textColor, paperColor) {
-  for (const ratio of CHECKED_TEXT_MIX_RATIOS) {
+/** Mixes `textColor` towards `paperColor` as far as `minContrast` allows. */
+function fadeTextColor(textColor, paperColor, {mixRatios, minContrast}) {
+  for (const ratio of mixRatios) {
     const color = mixColors(textColor, paperColor, ratio);
-    if (getContrastRatio(color, paperColor) >= MIN_CHECKED_TEXT_CONTRAST) {
+    if (getContrastRatio(color, paperColor) >= minContrast) {
       return color;
     }
   }
   return textColor;
+}
+
+export function getCheckedTextColor(textColor, paperColor) {
+  return fadeTextColor(textColor, paperColor, CHECKED_TEXT_FADE);
+}
+
+export function getPlaceholderColor(textColor, paperColor) {
+  return fadeTextColor(textColor, paperColor, PLACEHOLDER_FADE);
 }

@@ -1,13 +1,15 @@
 export const FREE_WIDGET_COUNT = 2;
 
 /**
- * Returns the widgets that work without Premium: those in `activeBindingIds`,
- * then the oldest. `widgetIds` is in creation order.
+ * The widgets that work without Premium are those in `activeBindingIds`, then
+ * the oldest. `widgetIds` is in creation order; a `widgetId` that it lacks
+ * counts as the newest.
  */
-export function getActiveWidgetIds(widgetIds, activeBindingIds) {
-  const selectedIds = widgetIds.filter(id => activeBindingIds.includes(id));
-  const otherIds = widgetIds.filter(id => !activeBindingIds.includes(id));
-  return [...selectedIds, ...otherIds].slice(0, FREE_WIDGET_COUNT);
+export function isFreeWidget(widgetIds, activeBindingIds, widgetId) {
+  const allIds = [...new Set([...widgetIds, widgetId])];
+  const selectedIds = allIds.filter(id => activeBindingIds.includes(id));
+  const otherIds = allIds.filter(id => !activeBindingIds.includes(id));
+  return [...selectedIds, ...otherIds].indexOf(widgetId) < FREE_WIDGET_COUNT;
 }
 
 /**

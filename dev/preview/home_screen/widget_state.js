@@ -1,5 +1,5 @@
 import {createNoteUrl} from '../../../src/utils/deep_links';
-import {getActiveWidgetIds} from '../../../src/utils/widget_bindings';
+import {isFreeWidget} from '../../../src/utils/widget_bindings';
 import {
   BINDINGS_PATH,
   getImagePath,
@@ -25,11 +25,9 @@ export function getToggleNames(files) {
     .sort();
 }
 
-function isWidgetActive(files, manifest, widgetId) {
-  const boundIds = getBindings(files).map(binding => binding.widgetId);
-  const widgetIds = [...new Set([...boundIds, widgetId])];
-  const activeIds = getActiveWidgetIds(widgetIds, manifest.activeBindingIds);
-  return manifest.premium || activeIds.includes(widgetId);
+function isWidgetActive(files, {premium, activeBindingIds}, widgetId) {
+  const widgetIds = getBindings(files).map(binding => binding.widgetId);
+  return premium || isFreeWidget(widgetIds, activeBindingIds, widgetId);
 }
 
 function applyPendingToggles(files, noteFile) {

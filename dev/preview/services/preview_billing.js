@@ -1,3 +1,4 @@
+import {waitForTimeout} from '../../../src/utils/timers';
 import {buildPurchase, FAKE_PRICE} from '../../../test/fakes/fake_billing';
 import {
   addDeviceListener,
@@ -16,7 +17,7 @@ function assertAvailable() {
 }
 
 async function waitForStore() {
-  await new Promise(resolve => setTimeout(resolve, STORE_LATENCY_MS));
+  await waitForTimeout(STORE_LATENCY_MS);
   assertAvailable();
 }
 

@@ -25,7 +25,7 @@ export function LinkHandler() {
   }
 
   function openNote(noteId) {
-    if (store.notes.getNote(noteId)?.deletedAt !== null) {
+    if (!store.notes.getActiveNote(noteId)) {
       showOverBoard([]);
       toast.showToast(t('common.noteWasDeleted'));
     } else if (store.editor.noteId === noteId) {

@@ -2,7 +2,6 @@ import {Pressable, StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../theme/colors';
 import {OPACITY, RADIUS, SPACING} from '../../theme/metrics';
-import {MAX_COMPACT_FONT_SCALE} from '../../theme/typography';
 import {AppText} from '../controls/app_text';
 import {ScaledNoteCard} from './scaled_note_card';
 
@@ -30,7 +29,7 @@ export function CardSizeOption({note, cardSize, scale, label, onSelect}) {
       <AppText
         variant="label"
         color={isSelected ? 'accentText' : 'secondary'}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        isCompact>
         {label}
       </AppText>
     </Pressable>

@@ -6,7 +6,7 @@ import {PixelRatio, Platform} from 'react-native';
 import {useColors} from '../../theme/colors';
 import {getNoteScript, getTextMetrics} from '../../utils/note_fonts';
 import {
-  getContrastRatio,
+  getPlaceholderColor,
   getTextColor,
   isDarkColor,
   mixColors,
@@ -19,17 +19,6 @@ const BUNDLED_FONT_HEIGHT_RATIO = 1.36;
 const SYSTEM_FONT_HEIGHT_RATIO = 1.2;
 const MID_TONE_MIX_RATIO = 0.45;
 const SELECTION_OPACITY = 0.3;
-const PLACEHOLDER_MIX_RATIOS = [0.4, 0.35, 0.3, 0.25, 0.2, 0.15];
-const MIN_PLACEHOLDER_CONTRAST = 4.5;
-
-function getPlaceholderColor(textColor, paperColor) {
-  const readableColor = PLACEHOLDER_MIX_RATIOS.map(ratio =>
-    mixColors(textColor, paperColor, ratio),
-  ).find(
-    color => getContrastRatio(color, paperColor) >= MIN_PLACEHOLDER_CONTRAST,
-  );
-  return readableColor ?? textColor;
-}
 
 function getInputLayout(note, language) {
   const script = getNoteScript(note.title + note.plainText, language);

@@ -1,5 +1,7 @@
 import {SheetManager, useSheetIDContext} from 'react-native-actions-sheet';
 
+import {waitForTimeout} from '../../utils/timers';
+
 // iOS drops a presentation that starts before the sheet's Modal is dismissed,
 // and the dismissal follows the sheet's close event by a few frames.
 const MODAL_DISMISS_DELAY_MS = 100;
@@ -10,6 +12,6 @@ export function useCloseSheet() {
 
   return async function closeSheet() {
     await SheetManager.hide(sheetId);
-    await new Promise(resolve => setTimeout(resolve, MODAL_DISMISS_DELAY_MS));
+    await waitForTimeout(MODAL_DISMISS_DELAY_MS);
   };
 }

@@ -1,4 +1,5 @@
 import {SECOND_MS} from '../../utils/durations';
+import {createTaskQueue} from '../../utils/task_queue';
 import {writeRecords} from './note_storage_format';
 
 const WRITE_RETRY_DELAY_MS = 5 * SECOND_MS;
@@ -6,7 +7,7 @@ const WRITE_RETRY_DELAY_MS = 5 * SECOND_MS;
 /** Writes records in order. A record stays queued until its write succeeds. */
 export function createNoteWriteQueue(storage, onWriteSettled) {
   const pendingRecordsById = new Map();
-  let lastFlush = Promise.resolve(true);
+  const enqueueTask = createTaskQueue();
   let retryTimer = null;
   let isStopped = false;
 
@@ -41,12 +42,11 @@ export function createNoteWriteQueue(storage, onWriteSettled) {
 
   /** Resolves to whether every record queued so far is in storage. */
   function flushWrites() {
-    lastFlush = lastFlush.then(async () => {
+    return enqueueTask(async () => {
       const isWritten = await writePendingRecords();
       onWriteSettled(isWritten);
       return isWritten;
     });
-    return lastFlush;
   }
 
   function enqueueRecords(records) {

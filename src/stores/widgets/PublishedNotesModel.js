@@ -1,5 +1,6 @@
 import {getEnv, getRoot} from 'mobx-state-tree';
 
+import {compareNewestFirst} from '../../utils/note_records';
 import {WIDGET_SIZES} from '../../utils/widget_sizes';
 import {WidgetBindingsModel} from './WidgetBindingsModel';
 
@@ -23,8 +24,7 @@ export const PublishedNotesModel = WidgetBindingsModel.named(
     const {widgetStorage} = getEnv(self);
 
     function getActiveNote(noteId) {
-      const note = getRoot(self).notes.getNote(noteId);
-      return note?.deletedAt === null ? note : undefined;
+      return getRoot(self).notes.getActiveNote(noteId);
     }
 
     // A launcher can create the expected binding after the app has read the file.
@@ -53,7 +53,7 @@ export const PublishedNotesModel = WidgetBindingsModel.named(
       getActiveNote,
 
       getDimensions(size) {
-        const binding = self.bindings.find(each => each.size === size);
+        const binding = self.bindings.find(other => other.size === size);
         return binding ?? widgetStorage.defaultDimensions[size];
       },
 
@@ -62,7 +62,7 @@ export const PublishedNotesModel = WidgetBindingsModel.named(
         const chosenNote = getActiveNote(self.noteChoices[0]?.noteId);
         const otherNotes = getRoot(self)
           .notes.activeNotes.filter(note => note !== chosenNote)
-          .sort((a, b) => b.updatedAt - a.updatedAt);
+          .sort(compareNewestFirst);
         return chosenNote ? [chosenNote, ...otherNotes] : otherNotes;
       },
 

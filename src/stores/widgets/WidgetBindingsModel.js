@@ -1,20 +1,14 @@
-import {
-  applySnapshot,
-  flow,
-  getEnv,
-  getRoot,
-  getSnapshot,
-  types,
-} from 'mobx-state-tree';
+import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 
 import {
   FREE_WIDGET_COUNT,
-  getActiveWidgetIds,
+  isFreeWidget,
   selectActiveWidget,
 } from '../../utils/widget_bindings';
 import {BINDINGS_PATH, parseWidgetFile} from '../../utils/widget_files';
 import {addNoteChoice, getChosenNoteIds} from '../../utils/widget_notes';
 import {WIDGET_SIZES} from '../../utils/widget_sizes';
+import {loadModel, saveModel} from '../model_storage';
 
 const STORAGE_KEY = 'widgets';
 
@@ -42,33 +36,23 @@ export const WidgetBindingsModel = types
       return getChosenNoteIds(self.noteChoices);
     },
     getChosenSize(noteId) {
-      const choice = self.noteChoices.find(each => each.noteId === noteId);
+      const choice = self.noteChoices.find(other => other.noteId === noteId);
       return choice?.size ?? 'small';
     },
     get isAtWidgetLimit() {
       const {isPremium} = getRoot(self).entitlement;
       return !isPremium && self.bindings.length >= FREE_WIDGET_COUNT;
     },
-    /** A `widgetId` that is not bound yet counts as the newest. */
     isWidgetLocked(widgetId) {
-      const widgetIds = [...new Set([...self.widgetIds, widgetId])];
-      const activeIds = getActiveWidgetIds(widgetIds, self.activeBindingIds);
       const {isPremium} = getRoot(self).entitlement;
-      return !isPremium && !activeIds.includes(widgetId);
+      return (
+        !isPremium &&
+        !isFreeWidget(self.widgetIds, self.activeBindingIds, widgetId)
+      );
     },
   }))
   .actions(self => {
-    const {storage, widgetStorage} = getEnv(self);
-
-    /** Resolves to whether the choices were stored. */
-    async function saveChoices() {
-      try {
-        await storage.setItem(STORAGE_KEY, JSON.stringify(getSnapshot(self)));
-        return true;
-      } catch {
-        return false;
-      }
-    }
+    const {widgetStorage} = getEnv(self);
 
     async function readBindings() {
       // If pruning fails, the file still lists every widget.
@@ -80,15 +64,7 @@ export const WidgetBindingsModel = types
     }
 
     return {
-      loadChoices: flow(function* () {
-        try {
-          const json = yield storage.getItem(STORAGE_KEY);
-          applySnapshot(self, JSON.parse(json) ?? {});
-        } catch {
-          // Without the choices, the oldest widgets are the active ones.
-          applySnapshot(self, {});
-        }
-      }),
+      loadChoices: () => loadModel(self, STORAGE_KEY),
 
       /** Keeps the last known bindings while the file is unusable. */
       loadBindings: flow(function* () {
@@ -101,12 +77,12 @@ export const WidgetBindingsModel = types
           self.activeBindingIds,
           widgetId,
         );
-        return saveChoices();
+        return saveModel(self, STORAGE_KEY);
       },
 
       chooseNote(noteId, size) {
         self.noteChoices = addNoteChoice(self.noteChoices, {noteId, size});
-        return saveChoices();
+        return saveModel(self, STORAGE_KEY);
       },
     };
   });

@@ -1,0 +1,4 @@
+export function clampValue(value, min, max) {
+  'worklet';
+  return Math.max(min, Math.min(value, max));
+}
