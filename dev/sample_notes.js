@@ -92,7 +92,7 @@ const BOARD_CARDS = [
 ];
 
 /** Returns the note records of the sample Board, which shows every theme. */
-export function createSampleNotes(now) {
+function createSampleNotes(now) {
   return BOARD_CARDS.map(({idSuffix, themeId, ...overrides}, index) =>
     createNoteRecord(
       {id: ID_PREFIX + idSuffix, ...getSampleFields(themeId, overrides)},

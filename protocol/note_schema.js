@@ -20,7 +20,7 @@ const MAX_TIMESTAMP_MS = Date.UTC(9999, 0, 1);
 const MAX_CATALOG_ID_LENGTH = 40;
 
 export const noteIdSchema = z.guid().toLowerCase();
-export const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP_MS);
+const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP_MS);
 
 const coordinateSchema = z.number().min(-MAX_COORDINATE).max(MAX_COORDINATE);
 

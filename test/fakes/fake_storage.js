@@ -23,13 +23,12 @@ export function createFakeStorage(initialEntries = {}) {
         storage.writtenKeys.push(key);
       }
     },
-    async removeMany(keys) {
+    async removeItem(key) {
       throwIfSet(storage.writeError);
-      keys.forEach(key => storage.values.delete(key));
+      storage.values.delete(key);
     },
     getItem: async key => (await storage.getMany([key]))[key],
     setItem: (key, value) => storage.setMany({[key]: value}),
-    removeItem: key => storage.removeMany([key]),
   };
   return storage;
 }

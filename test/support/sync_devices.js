@@ -91,9 +91,9 @@ export function runBeforeNextReply({syncApi}, requestName, action) {
   };
 }
 
-export function appendBlock({store}, text, noteId = NOTE_ID) {
-  const {blocks} = store.notes.getNote(noteId).body;
-  store.notes.updateNote(noteId, {
+export function appendBlock({store}, text) {
+  const {blocks} = store.notes.getNote(NOTE_ID).body;
+  store.notes.updateNote(NOTE_ID, {
     body: {blocks: [...blocks, buildCheckBlock(text)]},
   });
 }

@@ -28,6 +28,5 @@ export function createPreviewStorage(name) {
     setMany: async entries =>
       keyValue.setMany(Object.entries(entries), getDatabase('write')),
     removeItem: async key => keyValue.del(key, getDatabase('write')),
-    removeMany: async keys => keyValue.delMany(keys, getDatabase('write')),
   };
 }

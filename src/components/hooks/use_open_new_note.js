@@ -15,14 +15,13 @@ export function useOpenNewNote() {
   return function openNewNote() {
     if (notes.isFull) {
       toast.showToast(t('common.noteLimitReached', {limit: MAX_NOTE_COUNT}));
-      return null;
+      return;
     }
     // The second tap of a double tap arrives after the screen has lost focus.
     if (!navigation.isFocused()) {
-      return null;
+      return;
     }
     const note = notes.createNote();
     navigation.navigate('Editor', {noteId: note.id});
-    return note;
   };
 }

@@ -1,7 +1,7 @@
 import {getPaperTheme} from './paper_themes';
 
 // Themes are drawn in units; a paper's scale is its points per unit.
-export const MAX_PAPER_SCALE = 1.35;
+const MAX_PAPER_SCALE = 1.35;
 const SHORT_SIDE_UNITS = 176;
 // Bounds the size in units of a collapsed view, whose scale would approach 0.
 const MIN_SIDE_POINTS = 16;

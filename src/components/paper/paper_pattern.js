@@ -8,7 +8,6 @@ import {
   setColorOpacity,
 } from '../../utils/paper_colors';
 import {createRange} from '../../utils/sequences';
-import {MAX_PAPER_SCALE} from './paper_layout';
 import {getPaperTheme} from './paper_themes';
 import {TrackedImage} from './parts/tracked_image';
 
@@ -89,7 +88,7 @@ export const PaperPattern = memo(function PaperPattern({
   lineHeight,
   width,
   height,
-  scale = MAX_PAPER_SCALE,
+  scale,
 }) {
   const theme = getPaperTheme(themeId);
   const pattern =

@@ -5,11 +5,11 @@ const {Client} = require('pg');
 const ADMIN_URL =
   process.env.DATABASE_URL || 'postgres://postgres@localhost:5432/postgres';
 
-async function queryDatabase(databaseUrl, sql, values) {
+async function queryDatabase(databaseUrl, sql) {
   const client = new Client(databaseUrl);
   await client.connect();
   try {
-    const {rows} = await client.query(sql, values);
+    const {rows} = await client.query(sql);
     return rows;
   } finally {
     await client.end();
