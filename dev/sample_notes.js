@@ -26,7 +26,7 @@ const BOARD_CARDS = [
     x: 228,
     y: 322,
     title: '取快递',
-    lines: ['东门 3 号柜', '八点前'],
+    blockTexts: ['东门 3 号柜', '八点前'],
     textSize: 22,
     colorHex: '#BDEBD5',
     attachment: 'tape',
@@ -48,7 +48,7 @@ const BOARD_CARDS = [
     x: 15,
     y: 212,
     textSize: 18,
-    lines: [
+    blockTexts: [
       '[x] Book flights',
       '[x] Flat in Alfama',
       '[ ] Renew passport',
@@ -64,7 +64,7 @@ const BOARD_CARDS = [
     cardSize: 'L',
     x: 18,
     y: 836,
-    lines: [
+    blockTexts: [
       '[x] 영어 단어 30개',
       '[x] 도서관 책 반납',
       '[ ] 수학 문제집 42쪽',
@@ -82,7 +82,7 @@ const BOARD_CARDS = [
     x: 264,
     y: 936,
     textSize: 20,
-    lines: ['The blue', 'teapot'],
+    blockTexts: ['The blue', 'teapot'],
   },
   {idSuffix: '3760', themeId: 'blueprint', x: 18, y: 1092},
   {idSuffix: '4100', themeId: 'scroll', x: 202, y: 1084},

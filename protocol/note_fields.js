@@ -19,7 +19,7 @@ export function isTombstone(record) {
   return record.purgedAt !== undefined;
 }
 
-/** An expiry is the tombstone of a note whose days in the Trash ran out. */
+/** An expiry is the tombstone of a note whose Trash retention has ended. */
 export function isExpiry(record) {
   return record.purgedAt === EXPIRY_PURGED_AT;
 }

@@ -24,7 +24,7 @@ function toArray(value) {
   return Array.isArray(value) ? value : [];
 }
 
-function countRuns(blocks) {
+function countUnparsedRuns(blocks) {
   return blocks.reduce((sum, block) => sum + toArray(block?.runs).length, 0);
 }
 
@@ -34,7 +34,8 @@ const boundedRecordSchema = z.unknown().refine(
   record => {
     const blocks = toArray(record?.body?.blocks);
     return (
-      blocks.length <= MAX_BLOCK_COUNT && countRuns(blocks) <= MAX_RUN_COUNT
+      blocks.length <= MAX_BLOCK_COUNT &&
+      countUnparsedRuns(blocks) <= MAX_RUN_COUNT
     );
   },
   {

@@ -9,7 +9,7 @@ const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
 const UNTRANSPILED_LIBRARY_PATTERN =
   /node_modules\/react-native-(actions-sheet|keyboard-controller|reanimated|worklets)\//;
 
-function needsBabel(filePath) {
+function isUntranspiled(filePath) {
   const isLibrary = filePath.includes('node_modules');
   return (
     filePath.endsWith('.js') &&
@@ -22,7 +22,7 @@ const babelPlugin = {
   enforce: 'pre',
   async transform(source, moduleId) {
     const [filePath] = moduleId.split('?');
-    if (!path.isAbsolute(filePath) || !needsBabel(filePath)) {
+    if (!path.isAbsolute(filePath) || !isUntranspiled(filePath)) {
       return null;
     }
     const {code, map} = await transformAsync(source, {

@@ -5,9 +5,7 @@ const LOG_LEVELS = ['silent', 'error', 'warn', 'info'];
 
 const proxyAddressSchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
-  {
-    error: 'expected IP addresses or CIDR ranges, separated by commas',
-  },
+  {error: 'expected IP addresses or CIDR ranges, separated by commas'},
 );
 
 export const databaseSettingsSchema = z.object({

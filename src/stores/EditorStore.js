@@ -15,7 +15,7 @@ import {
 // Longer than the autosave delay, which can pass in the middle of a syllable.
 const IDLE_DELAY_MS = 1500;
 
-/** Keeps the draft and the open note in step while either of them changes. */
+/** Synchronises the draft and the open note while either of them changes. */
 export const EditorStore = DraftModel.named('EditorStore')
   .props({
     // True once the note has been deleted elsewhere while the Editor was idle.

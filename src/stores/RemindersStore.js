@@ -13,7 +13,7 @@ export const RemindersStore = ReminderRecordsModel.named('RemindersStore')
   .actions(self => {
     const {reminderScheduler} = getEnv(self);
     const systemTriggers = createSystemTriggers(reminderScheduler);
-    const runInOrder = createTaskQueue();
+    const runSequentially = createTaskQueue();
 
     // Nothing runs before the reminders have loaded, so a failed read cannot
     // overwrite them or cancel their triggers.
@@ -26,7 +26,7 @@ export const RemindersStore = ReminderRecordsModel.named('RemindersStore')
 
     /** Runs tasks one at a time. Resolves to 'failed' when `task` rejects. */
     function enqueueTask(task) {
-      return runInOrder(() => isAlive(self) && runTask(task)).catch(
+      return runSequentially(() => isAlive(self) && runTask(task)).catch(
         () => 'failed',
       );
     }
@@ -167,6 +167,6 @@ export const RemindersStore = ReminderRecordsModel.named('RemindersStore')
       },
 
       /** Resolves when the system has every change made so far. */
-      flushReminders: () => runInOrder(() => {}),
+      flushReminders: () => runSequentially(() => {}),
     };
   });

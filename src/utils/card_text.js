@@ -56,7 +56,7 @@ function truncateRuns(runs, maxLength) {
  * Returns the leading blocks of a note that could be visible in `textArea`.
  * Their size depends on the area, not on the length of the note.
  */
-export function createExcerpt({title, body}, textArea, metrics) {
+export function createCardExcerpt({title, body}, textArea, metrics) {
   const {blocks, bodyStartIndex} = getCardBlocks(title, body);
   const {maxLineCount, maxTextLength} = getTextCapacity(textArea, metrics);
   const excerptBlocks = [];

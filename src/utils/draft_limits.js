@@ -28,7 +28,7 @@ export function findExceededLimit({blocks}) {
   return runCount > MAX_RUN_COUNT ? 'runCount' : null;
 }
 
-/** Cuts the text that `title` adds to `previousTitle` until the whole fits. */
+/** Truncates the text that `title` adds to `previousTitle` to fit the limit. */
 export function limitTitle(previousTitle, title) {
   if (title.length <= MAX_TITLE_LENGTH) {
     return title;

@@ -1,6 +1,6 @@
 import {graphemeSegments} from 'unicode-segmenter/grapheme';
 
-/** Cuts `text` to at most `maxLength` code units, at a grapheme boundary. */
+/** Truncates `text` to at most `maxLength` code units, at a grapheme boundary. */
 export function truncateText(text, maxLength) {
   if (text.length <= maxLength) {
     return text;

@@ -43,7 +43,7 @@ function appendRun({block, openTags}, text) {
   }
 }
 
-function normalizeText(text) {
+function sanitizeText(text) {
   // Android splits pasted lines at LF and leaves the CR of CRLF behind.
   return text
     .replace(/\r$/, '')
@@ -57,7 +57,7 @@ function flushText(state) {
   if (isIndentation || HIDDEN_TAG_PATTERN.test(state.openTags.at(-1))) {
     return;
   }
-  const lines = normalizeText(text).split(LINE_BREAK_PATTERN);
+  const lines = sanitizeText(text).split(LINE_BREAK_PATTERN);
   state.hasUnsupportedMarkup ||= lines.length > 1 || text.endsWith('\r');
   lines.forEach((line, index) => {
     if (state.block === null || index > 0) {

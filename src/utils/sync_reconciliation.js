@@ -10,7 +10,7 @@ import {createLocalRecord, createNoteDigest, getFullText} from './note_records';
 import {markRecordClean, rebaseRecord} from './sync_records';
 
 /** A note's days in the Trash count from this device's clock. */
-function stampDeletion(note, local, now) {
+function setDeletionReceivedAt(note, local, now) {
   if (note.deletedAt === local?.deletedAt) {
     return {...note, deletionReceivedAt: local.deletionReceivedAt};
   }
@@ -18,7 +18,7 @@ function stampDeletion(note, local, now) {
   return {...note, deletionReceivedAt};
 }
 
-function adoptRemote(local, remote, now) {
+function createCleanRecord(local, remote, now) {
   const fields = pickPortableFields(remote);
   const syncFields = {syncVersion: remote.syncVersion, dirty: false};
   if (isTombstone(remote)) {
@@ -29,7 +29,7 @@ function adoptRemote(local, remote, now) {
     reminderId: local?.reminderId ?? null,
     appliedToggleNames: local?.appliedToggleNames,
   });
-  return stampDeletion(note, local, now);
+  return setDeletionReceivedAt(note, local, now);
 }
 
 function isEditedOrRestored(note, baseDigest) {
@@ -40,7 +40,7 @@ function isEditedOrRestored(note, baseDigest) {
 }
 
 /** Returns the version of `local` that must outlive a remote purge, or null. */
-function findSurvivingNote(local) {
+function findNoteToRecover(local) {
   if (!local.dirty) {
     return null;
   }
@@ -55,7 +55,7 @@ function findSurvivingNote(local) {
 
 /** The note stays in this device's Trash until it expires here too. */
 function reconcileRemoteExpiry(local, remote, now) {
-  if (findSurvivingNote(local)) {
+  if (findNoteToRecover(local)) {
     return {record: rebaseRecord(local, remote)};
   }
   const trashedNote = {...local, deletedAt: local.deletedAt ?? now};
@@ -65,12 +65,12 @@ function reconcileRemoteExpiry(local, remote, now) {
 function reconcileLocalTombstone(local, remote, now) {
   // No user chose an expiry, so any change on another device replaces it.
   if (!local.dirty || isExpiry(local)) {
-    return {record: adoptRemote(local, remote, now)};
+    return {record: createCleanRecord(local, remote, now)};
   }
   if (isTombstone(remote)) {
     return isExpiry(remote)
       ? {record: rebaseRecord(local, remote)}
-      : {record: adoptRemote(local, remote, now)};
+      : {record: createCleanRecord(local, remote, now)};
   }
   const record = rebaseRecord(local, remote);
   if (!local.baseDigest) {
@@ -85,7 +85,7 @@ function reconcileLocalTombstone(local, remote, now) {
 function reconcileNotes(local, remote, now) {
   const base = findMergeBase(local, remote);
   const {note, conflictingNote} = mergeNotes({base, local, remote});
-  const record = rebaseRecord(stampDeletion(note, local, now), remote);
+  const record = rebaseRecord(setDeletionReceivedAt(note, local, now), remote);
   // Text that the account already holds needs no consent.
   const hasLocalEdit =
     getFullText(note) !== getFullText(remote) ||
@@ -101,7 +101,7 @@ function reconcileNotes(local, remote, now) {
  */
 export function reconcileRecords({local, remote, isOwnUpload, now}) {
   if (!local) {
-    return {record: adoptRemote(local, remote, now)};
+    return {record: createCleanRecord(local, remote, now)};
   }
   if (isOwnUpload) {
     return {record: rebaseRecord(local, remote)};
@@ -113,10 +113,10 @@ export function reconcileRecords({local, remote, isOwnUpload, now}) {
     return reconcileRemoteExpiry(local, remote, now);
   }
   if (isTombstone(remote)) {
-    const recoveredNote = findSurvivingNote(local);
-    return {record: adoptRemote(local, remote, now), recoveredNote};
+    const recoveredNote = findNoteToRecover(local);
+    return {record: createCleanRecord(local, remote, now), recoveredNote};
   }
   return local.dirty
     ? reconcileNotes(local, remote, now)
-    : {record: adoptRemote(local, remote, now)};
+    : {record: createCleanRecord(local, remote, now)};
 }

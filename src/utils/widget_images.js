@@ -1,6 +1,6 @@
 import {hashText} from './text_hash';
 
-// Increment when NoteCard's look changes, so that an update recaptures.
+// Increment when NoteCard's output changes, so that an update recaptures.
 const RENDERER_VERSION = 1;
 
 /**

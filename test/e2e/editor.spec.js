@@ -73,7 +73,7 @@ test('redo after two undos gives the text after one undo', async ({page}) => {
   await expectBlockTexts(page, ['one two\u00A0']);
 });
 
-test('Return on an empty checklist line ends the list', async ({page}) => {
+test('Return on an empty check block ends the list', async ({page}) => {
   await openStoredNote(
     page,
     buildNote({body: buildChecklist(['milk', '', 'eggs'])}),

@@ -20,7 +20,7 @@ const THEME_IDS = readdirSync('src/components/paper/themes').map(name =>
   path.basename(name, '.js'),
 );
 const PAPER_COLORS = ['#FFE678', '#FEFCF6', '#1B4C8C'];
-const LINES = ['Buy flowers', 'Yoga, 5 jugs', 'Call Mum'];
+const BLOCK_TEXTS = ['Buy flowers', 'Yoga, 5 jugs', 'Call Mum'];
 // Out of 255. JPEG compression stays below this.
 const MAX_LUMINANCE_DIFFERENCE = 32;
 const MAX_DIFFERENT_PIXEL_COUNT = 20;
@@ -98,12 +98,12 @@ test('a widget of bold typewriter text on a receipt matches its card', async ({
   );
 });
 
-test('in every theme, a widget matches only the card with the same checked lines', async ({
+test('in every theme, a widget matches only the card with the same checked blocks', async ({
   page,
 }) => {
   test.slow();
-  const body = buildChecklist(LINES, LINES.slice(1));
-  const wrongBody = buildChecklist(LINES, LINES);
+  const body = buildChecklist(BLOCK_TEXTS, BLOCK_TEXTS.slice(1));
+  const wrongBody = buildChecklist(BLOCK_TEXTS, BLOCK_TEXTS);
   const baseNote = buildNote({title: 'Saturday', body, fontId: 'handwriting'});
   const {appFrame, widget} = await openLargeWidget(page, baseNote);
 

@@ -16,7 +16,7 @@ import {
 } from './support/editor';
 import {
   addWidget,
-  checkWidgetLine,
+  checkWidgetBlock,
   editWidget,
   getWidget,
   getWidgetCheckbox,
@@ -26,15 +26,18 @@ import {
   waitForWidgetImage,
 } from './support/home_screen';
 
-async function openDevice(page, lines = ['milk', 'eggs']) {
-  const note = buildNote({title: 'Groceries', body: buildChecklist(lines)});
+async function openDevice(page, blockTexts = ['milk', 'eggs']) {
+  const note = buildNote({
+    title: 'Groceries',
+    body: buildChecklist(blockTexts),
+  });
   const appFrame = await openWorkbench(page);
   await addNotes(appFrame, [note]);
   return {note, appFrame};
 }
 
-async function openDeviceWithWidget(page, lines) {
-  const {appFrame, note} = await openDevice(page, lines);
+async function openDeviceWithWidget(page, blockTexts) {
+  const {appFrame, note} = await openDevice(page, blockTexts);
   const widget = await addWidget(page, 'Groceries');
   await waitForWidgetImage(widget);
   return {note, appFrame, widget};
@@ -46,30 +49,30 @@ async function addThirdWidget(page) {
   return {appFrame, widget: await addWidget(page, 'Groceries')};
 }
 
-test('a line checked on a widget is checked in the Editor that the widget opens', async ({
+test('a block checked on a widget is checked in the Editor that the widget opens', async ({
   page,
 }) => {
   const {appFrame, widget} = await openDeviceWithWidget(page);
 
-  await checkWidgetLine(widget, 'eggs');
+  await checkWidgetBlock(widget, 'eggs');
   await widget.click({position: {x: 80, y: 20}});
 
   await expect(getEditorCheckbox(appFrame, 'eggs')).toBeChecked();
 });
 
-test('a line checked while the app is closed is checked after its launch', async ({
+test('a block checked while the app is closed is checked after its launch', async ({
   page,
 }) => {
   const {note, widget} = await openDeviceWithWidget(page);
   await terminateApp(page);
 
-  await checkWidgetLine(widget, 'eggs');
+  await checkWidgetBlock(widget, 'eggs');
   await openApp(page, `link=app://note/${note.id}`);
 
   await expect(getEditorCheckbox(page, 'eggs')).toBeChecked();
 });
 
-test('a line checked behind an open Editor survives further typing', async ({
+test('a block checked behind an open Editor survives further typing', async ({
   page,
 }) => {
   const {appFrame, note, widget} = await openDeviceWithWidget(page, [
@@ -77,7 +80,7 @@ test('a line checked behind an open Editor survives further typing', async ({
     'milk',
   ]);
   await openNoteById(appFrame, note.id);
-  await checkWidgetLine(widget, 'eggs');
+  await checkWidgetBlock(widget, 'eggs');
 
   await emitDeviceEvent(page, 'appState', true);
   await expect(getEditorCheckbox(appFrame, 'eggs')).toBeChecked();
@@ -90,7 +93,7 @@ test('a line checked behind an open Editor survives further typing', async ({
   );
 });
 
-test('a tap on a line opens the note on an older system', async ({page}) => {
+test('a tap on a block opens the note on an older system', async ({page}) => {
   const {appFrame, widget} = await openDeviceWithWidget(page);
   const {x, y} = await getWidgetCheckbox(widget, 'eggs').boundingBox();
   await setDeviceSetting(page, 'isOlderSystem', true);
@@ -129,12 +132,12 @@ test('a widget of a trashed note shows "Note deleted"', async ({page}) => {
   await expect(widget).toContainText('Note deleted');
 });
 
-test('a small widget of a 500-line checklist has targets for its visible lines', async ({
+test('a small widget of a 500-block checklist has targets for its visible blocks', async ({
   page,
 }) => {
-  const lines = Array.from({length: 500}, (_, index) => `item ${index}`);
+  const blockTexts = Array.from({length: 500}, (_, index) => `item ${index}`);
 
-  const {widget} = await openDeviceWithWidget(page, lines);
+  const {widget} = await openDeviceWithWidget(page, blockTexts);
 
   await expect(widget.getByRole('checkbox')).toHaveCount(3);
 });
@@ -155,7 +158,7 @@ test('a widget without an image draws a checklist that can be checked', async ({
   await terminateApp(page);
 
   const widget = await addWidget(page, 'Groceries');
-  await checkWidgetLine(widget, 'eggs');
+  await checkWidgetBlock(widget, 'eggs');
 
   await expect(widget.getByRole('paragraph')).toHaveText(['milk', 'eggs']);
 });

@@ -29,7 +29,7 @@ function renderWithUnreadableRecord() {
 
 async function renderWithWriteError() {
   const app = await renderApp({notes: [NOTE]});
-  app.storage.writeError = new Error('Disk full');
+  app.storage.writeError = new Error('ENOSPC');
   await performCardAction('Dentist', 'moveDown');
   return app;
 }

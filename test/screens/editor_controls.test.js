@@ -87,7 +87,7 @@ it.each([
 
 it('reports a failed autosave', async () => {
   const {storage} = await renderEditor();
-  storage.writeError = new Error('Disk full');
+  storage.writeError = new Error('ENOSPC');
 
   await enterBodyHtml('<p>milk</p>');
   await advanceTime(500);

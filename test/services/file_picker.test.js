@@ -1,4 +1,4 @@
-import * as fileSystem from '@dr.pogodin/react-native-fs';
+import * as fs from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
 
 import {filePicker} from '../../src/services/file_picker';
@@ -23,19 +23,19 @@ const cacheFiles = new Map();
 beforeEach(() => {
   jest.clearAllMocks();
   cacheFiles.clear();
-  fileSystem.pickFile.mockResolvedValue([PICKED_URI]);
-  fileSystem.copyFile.mockImplementation(async (uri, path) => {
+  fs.pickFile.mockResolvedValue([PICKED_URI]);
+  fs.copyFile.mockImplementation(async (uri, path) => {
     if (uri !== PICKED_URI || cacheFiles.has(path)) {
       throw new Error(`Cannot copy ${uri} to ${path}`);
     }
     cacheFiles.set(path, '12345');
   });
-  fileSystem.exists.mockImplementation(async path => cacheFiles.has(path));
-  fileSystem.readFile.mockImplementation(async path => cacheFiles.get(path));
-  fileSystem.stat.mockImplementation(async path => ({
+  fs.exists.mockImplementation(async path => cacheFiles.has(path));
+  fs.readFile.mockImplementation(async path => cacheFiles.get(path));
+  fs.stat.mockImplementation(async path => ({
     size: cacheFiles.get(path).length,
   }));
-  fileSystem.unlink.mockImplementation(async path => cacheFiles.delete(path));
+  fs.unlink.mockImplementation(async path => cacheFiles.delete(path));
 });
 
 it('reads a file of maxBytes', async () => {
@@ -52,11 +52,11 @@ it('refuses a file over maxBytes', async () => {
 it('does not load an oversized file into memory', async () => {
   await filePicker.pickTextFile(4);
 
-  expect(fileSystem.readFile).not.toHaveBeenCalled();
+  expect(fs.readFile).not.toHaveBeenCalled();
 });
 
 it('reports a dismissed picker', async () => {
-  fileSystem.pickFile.mockResolvedValue([]);
+  fs.pickFile.mockResolvedValue([]);
 
   expect(await filePicker.pickTextFile(5)).toEqual({status: 'cancelled'});
 });
@@ -68,7 +68,7 @@ it('replaces a copy that a crash left behind', async () => {
 });
 
 it('removes its copy when the read fails', async () => {
-  fileSystem.readFile.mockRejectedValue(new Error('EIO'));
+  fs.readFile.mockRejectedValue(new Error('EIO'));
 
   await filePicker.pickTextFile(5).catch(() => {});
 

@@ -1,4 +1,4 @@
-import * as fileSystem from '@dr.pogodin/react-native-fs';
+import * as fs from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
 import Share from 'react-native-share';
 
@@ -38,7 +38,7 @@ it('writes a text file as UTF-8', async () => {
     contents: '"한"',
   });
 
-  expect(fileSystem.writeFile).toHaveBeenCalledWith(
+  expect(fs.writeFile).toHaveBeenCalledWith(
     '/cache/shared/a.json',
     '"한"',
     'utf8',
@@ -54,7 +54,7 @@ it('reports a dismissed dialog as cancelled', async () => {
 it('keeps the file after the dialog closes only on Android', async () => {
   await sharing.shareImage(IMAGE);
 
-  expect(await fileSystem.exists('/cache/shared')).toBe(
+  expect(await fs.exists('/cache/shared')).toBe(
     Platform.select({ios: false, android: true}),
   );
 });
@@ -64,5 +64,5 @@ it('removes the files of an earlier share', async () => {
 
   await sharing.removeSharedFiles();
 
-  expect(await fileSystem.exists('/cache/shared')).toBe(false);
+  expect(await fs.exists('/cache/shared')).toBe(false);
 });

@@ -6,9 +6,9 @@ import {createTestStore, restartTestStore} from '../support/create_test_store';
 const CREDENTIALS = {email: 'owner@example.com', password: 'first password'};
 
 async function createSignedInStore(options) {
-  const context = await createTestStore(options);
-  await context.store.account.signUp(CREDENTIALS);
-  return {...context, account: context.store.account};
+  const app = await createTestStore(options);
+  await app.store.account.signUp(CREDENTIALS);
+  return {...app, account: app.store.account};
 }
 
 async function loadAccount({storage, secureStorage}) {
@@ -27,9 +27,9 @@ describe('signing in', () => {
   });
 
   it('survives a restart', async () => {
-    const context = await createSignedInStore();
+    const app = await createSignedInStore();
 
-    const {store} = await restartTestStore(context);
+    const {store} = await restartTestStore(app);
 
     expect(store.account.isSignedIn).toBe(true);
   });
@@ -88,11 +88,11 @@ describe('loading', () => {
     expect(account.isSessionExpired).toBe(true);
   });
 
-  it('remembers that sync was turned off', async () => {
-    const context = await createSignedInStore();
-    await context.account.setSyncEnabled(false);
+  it('keeps sync turned off after a restart', async () => {
+    const app = await createSignedInStore();
+    await app.account.setSyncEnabled(false);
 
-    const {store} = await restartTestStore(context);
+    const {store} = await restartTestStore(app);
 
     expect(store.account.syncEnabled).toBe(false);
   });
@@ -140,7 +140,7 @@ describe('resetting the password', () => {
 });
 
 describe('deleting the account', () => {
-  it('forgets the account', async () => {
+  it('clears userId', async () => {
     const {account} = await createSignedInStore();
 
     await account.deleteAccount(CREDENTIALS);

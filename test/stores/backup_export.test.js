@@ -75,12 +75,12 @@ it('refuses to write more UTF-8 bytes than import accepts', async () => {
 
 it('reports a file that cannot be written', async () => {
   const {store, sharing} = await createTestStore({notes: [NOTE]});
-  sharing.error = new Error('Disk full');
+  sharing.error = new Error('ENOSPC');
 
   expect(await store.backup.exportBackup()).toEqual({status: 'exportFailed'});
 });
 
-it('claims no backup when the share dialog is cancelled', async () => {
+it('reports no export when the share dialog is cancelled', async () => {
   const {store, sharing} = await createTestStore({notes: [NOTE]});
   sharing.result = 'cancelled';
 

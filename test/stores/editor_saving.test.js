@@ -30,7 +30,7 @@ describe('autosave', () => {
   it('saves after three seconds of continuous typing', async () => {
     const {enterText, getStoredNote} = await createEditorStore();
 
-    for (let length = 1; length <= 10; length += 1) {
+    for (let length = 1; length <= 10; length++) {
       enterText('a'.repeat(length));
       jest.advanceTimersByTime(300);
     }

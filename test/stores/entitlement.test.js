@@ -189,7 +189,7 @@ describe('a refund', () => {
     expect(store.entitlement.isPremium).toBe(false);
   });
 
-  it('leaves the look of existing notes', async () => {
+  it('keeps the style of existing notes', async () => {
     const note = buildNote({title: 'Seoul', themeId: 'hanji', fontId: 'brush'});
     const {store, billing} = await createPremiumStore({notes: [note]});
 

@@ -44,7 +44,7 @@ describe('writing', () => {
 
   it('reports a rejected write', async () => {
     const {store, storage} = await createTestStore();
-    storage.writeError = new Error('disk full');
+    storage.writeError = new Error('ENOSPC');
 
     store.notes.createNote({title: 'Dentist'});
     await store.notes.flushWrites();
@@ -54,7 +54,7 @@ describe('writing', () => {
 
   it('leaves no retry timer after the store has stopped', async () => {
     const {store, storage} = await createTestStore();
-    storage.writeError = new Error('disk full');
+    storage.writeError = new Error('ENOSPC');
     store.notes.createNote({title: 'Dentist'});
 
     stopTestStore(store);
@@ -65,7 +65,7 @@ describe('writing', () => {
 
   it('retries a rejected write', async () => {
     const {store, storage} = await createTestStore();
-    storage.writeError = new Error('disk full');
+    storage.writeError = new Error('ENOSPC');
     const {id} = store.notes.createNote({title: 'Dentist'});
     await store.notes.flushWrites();
     storage.writeError = null;

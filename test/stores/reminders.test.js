@@ -75,7 +75,7 @@ describe('setting a reminder', () => {
 
   it('keeps the previous trigger when storage fails', async () => {
     const {store, storage, reminderScheduler} = await createStoreWithReminder();
-    storage.writeError = new Error('Disk full');
+    storage.writeError = new Error('ENOSPC');
 
     await store.reminders.setReminder(NOTE.id, FIRE_AT + HOUR_MS);
 
@@ -142,7 +142,7 @@ describe('restoring a note', () => {
     expect(reminderScheduler.getScheduledIds()).toEqual(expectedIds);
   });
 
-  it('does not bring back a removed reminder', async () => {
+  it('does not reschedule a removed reminder', async () => {
     const {store, reminderScheduler} = await createStoreWithReminder();
     await store.reminders.removeReminder(NOTE.id);
 

@@ -18,10 +18,10 @@ function getImageSizes(widgetStorage) {
 }
 
 async function createCapturedStore() {
-  const context = await createWidgetTestStore();
-  await context.store.widgets.flushSnapshots();
-  context.imageCapture.requests = [];
-  return context;
+  const app = await createWidgetTestStore();
+  await app.store.widgets.flushSnapshots();
+  app.imageCapture.requests = [];
+  return app;
 }
 
 /** Holds the next capture until the returned function is called. */

@@ -107,10 +107,10 @@ describe('manifest', () => {
   });
 
   it('keeps the active widgets after a restart', async () => {
-    const context = await createWidgetTestStore({bindings: [{}, {}, {}]});
-    await context.store.widgets.activateWidget('3');
+    const app = await createWidgetTestStore({bindings: [{}, {}, {}]});
+    await app.store.widgets.activateWidget('3');
 
-    const {widgetStorage} = await restartWidgetTestStore(context);
+    const {widgetStorage} = await restartWidgetTestStore(app);
 
     expect(readManifest(widgetStorage).activeBindingIds).toEqual(['3', '1']);
   });
@@ -175,11 +175,11 @@ describe('published notes', () => {
   });
 
   it('writes nothing at a launch without changes', async () => {
-    const context = await createWidgetTestStore();
-    await context.store.widgets.flushSnapshots();
-    context.widgetStorage.writtenPaths = [];
+    const app = await createWidgetTestStore();
+    await app.store.widgets.flushSnapshots();
+    app.widgetStorage.writtenPaths = [];
 
-    const {store, widgetStorage} = await restartWidgetTestStore(context);
+    const {store, widgetStorage} = await restartWidgetTestStore(app);
     await store.widgets.flushSnapshots();
 
     expect(widgetStorage.writtenPaths).toEqual([]);

@@ -18,16 +18,16 @@ function getStoredStates(store) {
 }
 
 describe('merging toggles', () => {
-  it('checks the line at launch', async () => {
-    const context = await createWidgetTestStore();
-    writeToggle(context.widgetStorage);
+  it('checks the block at launch', async () => {
+    const app = await createWidgetTestStore();
+    writeToggle(app.widgetStorage);
 
-    const {store} = await restartWidgetTestStore(context);
+    const {store} = await restartWidgetTestStore(app);
 
     expect(getStoredStates(store)).toEqual([false, true]);
   });
 
-  it('checks the line before the bindings have loaded', async () => {
+  it('checks the block before the bindings have loaded', async () => {
     const services = await createTestServices({notes: [buildGroceryNote()]});
     writeToggle(services.widgetStorage);
     const store = createRootStore(services);
@@ -39,7 +39,7 @@ describe('merging toggles', () => {
     expect(getStoredStates(store)).toEqual([false, true]);
   });
 
-  it('checks the line on resume', async () => {
+  it('checks the block on resume', async () => {
     const {store, appState, widgetStorage} = await createWidgetTestStore();
     writeToggle(widgetStorage);
 
@@ -67,7 +67,7 @@ describe('merging toggles', () => {
     expect(getStoredStates(store)).toEqual([false, false]);
   });
 
-  it('checks only the tapped line after another was inserted above', async () => {
+  it('checks only the tapped block after another was inserted above', async () => {
     const {store, widgetStorage} = await createWidgetTestStore();
     const body = buildChecklist(['tea', 'milk', 'eggs']);
     store.notes.updateNote(NOTE_ID, {body});
@@ -123,8 +123,8 @@ describe('merging toggles', () => {
 describe('a merge interrupted by termination', () => {
   /** The merge makes four writes: record, note file, two toggle deletions. */
   async function interruptMerge(completedWriteCount) {
-    const context = await createWidgetTestStore();
-    const {store, storage, widgetStorage} = context;
+    const app = await createWidgetTestStore();
+    const {store, storage, widgetStorage} = app;
     writeToggle(widgetStorage, {blockIndex: 0, blockText: 'milk'});
     writeToggle(widgetStorage, {toggledAt: 1800000000001});
     let writeCount = 0;
@@ -146,15 +146,15 @@ describe('a merge interrupted by termination', () => {
     store.widgets.mergeToggles();
     await jest.advanceTimersByTimeAsync(0);
     spies.forEach(spy => spy.mockRestore());
-    return context;
+    return app;
   }
 
   it.each([0, 1, 2, 3, 4])(
     'after %i writes loses no toggle',
     async writeCount => {
-      const context = await interruptMerge(writeCount);
+      const app = await interruptMerge(writeCount);
 
-      const {store} = await restartWidgetTestStore(context);
+      const {store} = await restartWidgetTestStore(app);
 
       expect(getStoredStates(store)).toEqual([true, true]);
     },
@@ -175,12 +175,12 @@ describe('a merge interrupted by termination', () => {
   it.each([1, 2, 3, 4])(
     'after %i writes undoes no later edit',
     async writeCount => {
-      const context = await interruptMerge(writeCount);
+      const app = await interruptMerge(writeCount);
       const body = buildChecklist(['milk', 'eggs']);
-      context.store.notes.updateNote(NOTE_ID, {body});
-      await context.store.notes.flushWrites();
+      app.store.notes.updateNote(NOTE_ID, {body});
+      await app.store.notes.flushWrites();
 
-      const {store} = await restartWidgetTestStore(context);
+      const {store} = await restartWidgetTestStore(app);
 
       expect(getStoredStates(store)).toEqual([false, false]);
     },

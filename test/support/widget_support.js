@@ -82,17 +82,17 @@ export async function createWidgetTestStore({
   bindings = [{}],
   ...options
 } = {}) {
-  const context = await createTestStore({
+  const app = await createTestStore({
     notes: [buildGroceryNote()],
     widgetStorage: createBoundWidgetStorage(bindings),
     ...options,
   });
   const stopReaction = reaction(
-    () => context.store.widgets.renderRequest,
+    () => app.store.widgets.renderRequest,
     request => request && answerRenderRequest(request),
   );
-  addDisposer(context.store, stopReaction);
-  return context;
+  addDisposer(app.store, stopReaction);
+  return app;
 }
 
 export function restartWidgetTestStore({store, services}) {

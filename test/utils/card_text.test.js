@@ -1,7 +1,7 @@
 import {getBlockText} from '@paperpin/protocol/note_fields';
 import fc from 'fast-check';
 
-import {createExcerpt, layOutExcerpt} from '../../src/utils/card_text';
+import {createCardExcerpt, layOutExcerpt} from '../../src/utils/card_text';
 import {buildParagraphs, buildRun} from '../fakes/note_builders';
 
 // Room for 5 lines, and so for at most 500 code units.
@@ -9,16 +9,16 @@ const TEXT_AREA = {width: 100, height: 100};
 const METRICS = {fontSize: 10, lineHeight: 20};
 
 function createBodyExcerpt(body, textArea = TEXT_AREA) {
-  return createExcerpt({title: '', body}, textArea, METRICS);
+  return createCardExcerpt({title: '', body}, textArea, METRICS);
 }
 
-function createLinesExcerpt(blockCount) {
+function createBlocksExcerpt(blockCount) {
   return createBodyExcerpt(buildParagraphs(Array(blockCount).fill('Milk')));
 }
 
-describe('createExcerpt', () => {
+describe('createCardExcerpt', () => {
   it('keeps no more blocks than there are lines', () => {
-    expect(createLinesExcerpt(1000).blocks).toHaveLength(5);
+    expect(createBlocksExcerpt(1000).blocks).toHaveLength(5);
   });
 
   it('keeps no more text than could be visible', () => {
@@ -66,14 +66,14 @@ describe('layOutExcerpt', () => {
   ])(
     'gives blocks of %j lines the overflow state %s',
     (lineCounts, expectedState) => {
-      const {isOverflowing} = layOutExcerpt(createLinesExcerpt(2), lineCounts);
+      const {isOverflowing} = layOutExcerpt(createBlocksExcerpt(2), lineCounts);
 
       expect(isOverflowing).toBe(expectedState);
     },
   );
 
   it('counts a line for each omitted block', () => {
-    const layout = layOutExcerpt(createLinesExcerpt(1000), [2, 1, 1, 1, 1]);
+    const layout = layOutExcerpt(createBlocksExcerpt(1000), [2, 1, 1, 1, 1]);
 
     expect(layout.requiredLineCount).toBe(1001);
   });
@@ -90,7 +90,7 @@ describe('layOutExcerpt', () => {
       maxLength: 5,
     });
     const property = fc.property(lineCountsArbitrary, lineCounts => {
-      const excerpt = createLinesExcerpt(lineCounts.length);
+      const excerpt = createBlocksExcerpt(lineCounts.length);
 
       const lastRange = layOutExcerpt(excerpt, lineCounts).lineRanges.at(-1);
 

@@ -35,7 +35,7 @@ it.each([
   expect(offset).toBe(expectedOffset);
 });
 
-it('restores the blank lines above a caret beyond the text', () => {
+it('restores the empty paragraphs above a caret beyond the text', () => {
   expect(padToOffset(buildParagraphs(['a']), 3)).toEqual(
     buildParagraphs(['a', '', '']),
   );

@@ -10,7 +10,7 @@ it('reuses the object of an unchanged block', () => {
   expect(second.richDoc.blocks[0]).toBe(first.richDoc.blocks[0]);
 });
 
-it('tells equal items of different lists apart', () => {
+it('distinguishes equal items of different lists', () => {
   const parseInputHtml = createIncrementalParser();
   const checklistHtml = '<ul data-type="checkbox"><li>a</li><li>b</li></ul>';
   parseInputHtml(checklistHtml);

@@ -15,7 +15,7 @@ describe('getAppearanceHash', () => {
     ['title with a lone surrogate', {title: '\ud83d'}],
     ['text', {body: buildParagraphs(['eggs'])}],
     [
-      'text of 1,000 lines',
+      'text of 1,000 blocks',
       {body: buildChecklist(Array(1000).fill('가'.repeat(19)))},
     ],
     ['block type', {body: buildChecklist(['milk'])}],

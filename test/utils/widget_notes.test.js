@@ -30,7 +30,7 @@ describe('updateNewestNotes', () => {
       }
 
       const sortedNotes = getActiveNotes().sort(
-        (a, b) => b.updatedAt - a.updatedAt,
+        (first, second) => second.updatedAt - first.updatedAt,
       );
       expect(newestNotes).toEqual(sortedNotes.slice(0, 50));
     });
@@ -70,7 +70,7 @@ describe('addNoteChoice', () => {
     });
   });
 
-  it('forgets choices before the previous one', () => {
+  it('drops choices before the previous one', () => {
     expect(smallChoices.reduce(addNoteChoice, [])).toHaveLength(2);
   });
 });

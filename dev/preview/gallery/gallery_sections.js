@@ -64,14 +64,14 @@ export const GALLERY_SECTIONS = {
   fonts: {
     cardProps: SQUARE,
     notes: buildFontSamples(
-      text => ({title: text, lines: [text, `[x] ${text}`]}),
+      text => ({title: text, blockTexts: [text, `[x] ${text}`]}),
       FONT_SAMPLE_TEXTS,
     ),
   },
   sizes: {
     cardProps: SQUARE,
     notes: buildFontSamples(
-      textSize => ({textSize, title: 'Shop', lines: ['[ ] Tea', 'Rice']}),
+      textSize => ({textSize, title: 'Shop', blockTexts: ['[ ] Tea', 'Rice']}),
       TEXT_SIZES,
     ),
   },

@@ -3,7 +3,7 @@ import {getBlockText} from '@paperpin/protocol/note_fields';
 import {useDeviceSetting} from '../preview_device';
 import {writeToggle} from './shared_directory';
 
-/** An older system has no targets, so a tap on a line opens the note. */
+/** An older system has no targets, so a tap on a block opens the note. */
 export function ToggleTarget({note, blockIndex, style}) {
   const isOlderSystem = useDeviceSetting('isOlderSystem');
   const block = note.body.blocks[blockIndex];

@@ -1,7 +1,7 @@
 import {getImagePath} from '../../../src/utils/widget_files';
 import {ToggleTarget} from './toggle_target';
 
-/** Overlays the checked capture on the checked lines of the unchecked one. */
+/** Overlays the checked capture on the checked blocks of the unchecked one. */
 export function WidgetImage({files, note, image, binding}) {
   const scale = Math.min(
     binding.width / image.width,

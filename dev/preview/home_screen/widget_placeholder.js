@@ -6,23 +6,23 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useDeviceSetting} from '../preview_device';
 
 const PLACEHOLDERS = {
-  locked: {KindIcon: Lock, needsNote: false},
-  unavailable: {KindIcon: Pin, needsNote: false},
-  deleted: {KindIcon: Trash, needsNote: true},
-  empty: {KindIcon: Plus, needsNote: true},
+  locked: {KindIcon: Lock, isNoteNeeded: false},
+  unavailable: {KindIcon: Pin, isNoteNeeded: false},
+  deleted: {KindIcon: Trash, isNoteNeeded: true},
+  empty: {KindIcon: Plus, isNoteNeeded: true},
 };
 
 export function WidgetPlaceholder({kind, strings}) {
   const isOlderSystem = useDeviceSetting('isOlderSystem');
-  const {KindIcon, needsNote} = PLACEHOLDERS[kind];
+  const {KindIcon, isNoteNeeded} = PLACEHOLDERS[kind];
   const message =
-    needsNote && isOlderSystem
+    isNoteNeeded && isOlderSystem
       ? strings.chooseInAppMessage
       : strings[`${kind}Message`];
 
   return (
     <>
-      <span className={needsNote ? 'widget-paper outline' : 'widget-paper'}>
+      <span className={isNoteNeeded ? 'widget-paper outline' : 'widget-paper'}>
         <KindIcon size={22} strokeWidth={1.7} />
       </span>
       <strong>{strings[`${kind}Title`]}</strong>

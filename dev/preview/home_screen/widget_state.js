@@ -44,7 +44,7 @@ function findNearestImage(files, images, {width, height}) {
     Math.abs(image.width - width) + Math.abs(image.height - height);
   const [nearestImage] = images
     .filter(image => hasFile(image.uncheckedName) && hasFile(image.checkedName))
-    .sort((a, b) => getDistance(a) - getDistance(b));
+    .sort((first, second) => getDistance(first) - getDistance(second));
   return nearestImage;
 }
 

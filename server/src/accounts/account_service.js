@@ -112,9 +112,7 @@ export function createAccountService(dependencies) {
         throw new ApiError(
           'invalid_reset_code',
           'code is incorrect or expired',
-          {
-            field: 'code',
-          },
+          {field: 'code'},
         );
       }
       const passwordHash = await cryptography.hashSecret(password);

@@ -7,7 +7,7 @@ import {ApiError} from '../api_error.js';
 // A batch of small stale uploads could otherwise request 100 MB of conflicts.
 const MAX_CONFLICT_BYTES = 2 * MAX_UPLOAD_BYTES;
 
-function isAccepted(upload, stored) {
+function isUploadAccepted(upload, stored) {
   if (!stored) {
     return true;
   }
@@ -50,7 +50,7 @@ async function readConflicts(transaction, noteIds, metadataById) {
   return notes.map(note => ({note, isConflict: true}));
 }
 
-async function writeAccepted(transaction, uploads, metadataById) {
+async function writeUploads(transaction, uploads, metadataById) {
   if (uploads.length === 0) {
     return [];
   }
@@ -79,7 +79,7 @@ export async function applyUploads(transaction, uploads) {
   const acceptedUploads = [];
   const conflictIds = [];
   for (const upload of uploads) {
-    if (isAccepted(upload, metadataById.get(upload.id))) {
+    if (isUploadAccepted(upload, metadataById.get(upload.id))) {
       acceptedUploads.push(upload);
     } else {
       conflictIds.push(upload.id);
@@ -88,7 +88,7 @@ export async function applyUploads(transaction, uploads) {
 
   const results = [
     ...(await readConflicts(transaction, conflictIds, metadataById)),
-    ...(await writeAccepted(transaction, acceptedUploads, metadataById)),
+    ...(await writeUploads(transaction, acceptedUploads, metadataById)),
   ];
   const resultsById = new Map(results.map(result => [result.note.id, result]));
   return noteIds.map(noteId => resultsById.get(noteId));

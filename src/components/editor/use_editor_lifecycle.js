@@ -23,7 +23,7 @@ function useOfferRestore() {
 }
 
 /** Keeps the note open in the store until the screen unmounts, for any reason. */
-export function useOpenNote(noteId) {
+export function useKeepNoteOpen(noteId) {
   const {editor} = useStore();
   const offerRestore = useOfferRestore();
 

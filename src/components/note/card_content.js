@@ -1,6 +1,6 @@
 import {PixelRatio} from 'react-native';
 
-import {createExcerpt} from '../../utils/card_text';
+import {createCardExcerpt} from '../../utils/card_text';
 import {getNoteScript, getTextMetrics} from '../../utils/note_fonts';
 import {
   getCheckedTextColor,
@@ -42,7 +42,7 @@ export function getCardContent(
     textSize: note.textSize * textScale,
     pixelRatio: PixelRatio.get(),
   });
-  const excerpt = createExcerpt(note, textArea, metrics);
+  const excerpt = createCardExcerpt(note, textArea, metrics);
   return {
     excerpt,
     metrics,

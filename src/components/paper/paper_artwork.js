@@ -8,7 +8,7 @@ import {getPaperLayout} from './paper_layout';
 import {getPaperTheme} from './paper_themes';
 import {Ornament} from './parts/ornament';
 
-// White highlights at full opacity would wash out dark paper.
+// White highlights at full opacity would be too bright on dark paper.
 const DARK_PAPER_HIGHLIGHT_OPACITY = 0.22;
 
 export const PaperArtwork = memo(function PaperArtwork({

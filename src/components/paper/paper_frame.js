@@ -12,7 +12,7 @@ import {
   THUMBNAIL_SHADOW_LAYERS,
 } from './parts/shadow';
 
-// Android clips an Svg to its bounds, so they include room for the shadow.
+// Android clips an Svg to its bounds, so they include a margin for the shadow.
 const SHADOW_MARGIN_UNITS = 12;
 // Below this scale, the full shadow's layers are less than half a point apart.
 const MIN_FULL_SHADOW_SCALE = 0.5;

@@ -41,10 +41,7 @@ export const PAPER_THEMES = [
   SPRING_COUPLET_THEME,
   CHERRY_BLOSSOM_THEME,
   CHRISTMAS_THEME,
-].map(theme => ({
-  ...THEME_DEFAULTS,
-  ...theme,
-}));
+].map(theme => ({...THEME_DEFAULTS, ...theme}));
 
 /** An unknown `themeId`, as a newer release can sync, gives the classic theme. */
 export function getPaperTheme(themeId) {

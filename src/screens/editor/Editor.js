@@ -9,8 +9,8 @@ import {EditorViewport} from '../../components/editor/editor_viewport';
 import {KeyboardSpacer} from '../../components/editor/keyboard_spacer';
 import {LimitBanner} from '../../components/editor/limit_banner';
 import {
+  useKeepNoteOpen,
   useLeaveWhenDeleted,
-  useOpenNote,
   useSaveBeforeLeaving,
 } from '../../components/editor/use_editor_lifecycle';
 import {createHeaderOptions} from '../../components/header/header_options';
@@ -19,7 +19,7 @@ const HEADER_OPTIONS = createHeaderOptions({right: <EditorHeaderButtons />});
 
 export function EditorScreen({navigation, route}) {
   const {noteId} = route.params;
-  useOpenNote(noteId);
+  useKeepNoteOpen(noteId);
   useSaveBeforeLeaving();
   useLeaveWhenDeleted();
 

@@ -11,7 +11,7 @@ function parseReminders(json) {
   try {
     return JSON.parse(json).map(reminder => [reminder.noteId, reminder]);
   } catch {
-    // A corrupt value must not block new reminders for good.
+    // A corrupt value must not block new reminders permanently.
     return [];
   }
 }

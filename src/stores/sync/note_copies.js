@@ -26,7 +26,7 @@ function createCopy(notes, note, changes) {
   });
 }
 
-// The label follows the title, so the length limit never cuts the user's words.
+// The label follows the title, so the length limit truncates only the label.
 function formatConflictedTitle(title, i18n) {
   const labelledTitle = title.trim()
     ? i18n.t('sync.conflictedCopyOf', {title})

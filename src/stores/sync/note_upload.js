@@ -100,7 +100,7 @@ async function sendBatches(session, batches) {
   return conflictCount;
 }
 
-/** Resolves to the number of uploads that met a newer version and were merged. */
+/** Resolves to the number of uploads that conflicted and were merged. */
 export async function uploadPendingNotes(session) {
   const {sync} = session.root;
   const pendingIds = [...sync.pendingIds];

@@ -29,7 +29,9 @@ export function createCaptureQueue(root, publisher) {
       .filter(
         missingTarget => getFailureCount(missingTarget) < MAX_FAILURE_COUNT,
       )
-      .sort((a, b) => getFailureCount(a) - getFailureCount(b));
+      .sort(
+        (first, second) => getFailureCount(first) - getFailureCount(second),
+      );
     return target;
   }
 

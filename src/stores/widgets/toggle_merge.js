@@ -11,8 +11,9 @@ import {applyWidgetToggle} from '../../utils/widget_toggles';
 // it after later ones. A malformed or newer file is skipped and left in place.
 async function readToggles(widgetStorage) {
   const names = await widgetStorage.listFiles(TOGGLES_DIRECTORY);
+  const toggleNames = names.filter(name => name.endsWith('.json')).sort();
   const toggles = [];
-  for (const name of names.filter(each => each.endsWith('.json')).sort()) {
+  for (const name of toggleNames) {
     const json = await widgetStorage.readFile(getTogglePath(name));
     const toggle = parseWidgetFile(json);
     if (typeof toggle?.checked === 'boolean') {

@@ -27,7 +27,7 @@ export function getScrollOffset(page) {
   return page.getByTestId('board').evaluate(board => board.scrollTop);
 }
 
-/** Drops the timers of each press, so a stalled machine cannot make it a hold. */
+/** Drops the timers of each press, so that a slow run cannot make it a hold. */
 export function disablePressTimers(page) {
   return page.evaluate(() => {
     const {setTimeout} = window;

@@ -60,7 +60,7 @@ export function waitForWidgetImage(widget) {
   return expect(widget).toHaveAttribute('data-kind', 'image');
 }
 
-export async function checkWidgetLine(widget, name) {
+export async function checkWidgetBlock(widget, name) {
   await getWidgetCheckbox(widget, name).click();
   await expect(getWidgetCheckbox(widget, name)).toBeChecked();
 }

@@ -26,7 +26,7 @@ afterAll(async () => {
 });
 
 async function uploadBatches(syncApi, token, batchSize) {
-  for (let batchIndex = 0; batchIndex < 20; batchIndex += 1) {
+  for (let batchIndex = 0; batchIndex < 20; batchIndex++) {
     await syncApi.uploadNotes(token, buildWireNotes(batchSize));
   }
 }
@@ -40,7 +40,7 @@ async function readNoteIds(token, writers) {
   });
 
   let since = 0;
-  for (let requestIndex = 0; ; requestIndex += 1) {
+  for (let requestIndex = 0; ; requestIndex++) {
     const wasWriting = isWriting;
     const page = await syncApis[requestIndex % 2].fetchNotes(token, since);
     page.notes.forEach(note => noteIds.add(note.id));

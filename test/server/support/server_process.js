@@ -10,9 +10,7 @@ function spawnScript(scriptPath, settings) {
   const child = spawn(
     process.execPath,
     [path.join(PROJECT_DIRECTORY, scriptPath)],
-    {
-      env: {...process.env, ...settings},
-    },
+    {env: {...process.env, ...settings}},
   );
   const chunks = [];
   child.stdout.on('data', chunk => chunks.push(chunk));

@@ -1,3 +1,4 @@
+import {HOUR_MS} from '../../../src/utils/durations';
 import {restartTestStore} from '../../support/create_test_store';
 import {
   appendBlock,
@@ -48,7 +49,7 @@ describe('a 401', () => {
   });
 
   it('is not retried', async () => {
-    await jest.advanceTimersByTimeAsync(3600000);
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
 
     expect(device.syncApi.requests).toHaveLength(1);
   });
@@ -127,7 +128,7 @@ describe('signing in to a different account', () => {
     expect(await getOtherAccountTitles()).toEqual(['Dentist', 'Note 0']);
   });
 
-  it('remembers a refusal after a restart', async () => {
+  it('keeps a refusal after a restart', async () => {
     await device.store.sync.resolveUploadConsent(false);
 
     const {store} = await restartTestStore(device);

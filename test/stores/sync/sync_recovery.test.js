@@ -51,7 +51,7 @@ describe('a failing note write', () => {
       .spyOn(storage, 'setMany')
       .mockImplementation(entries =>
         `note:${NOTE_ID}` in entries
-          ? Promise.reject(new Error('Disk full'))
+          ? Promise.reject(new Error('ENOSPC'))
           : setMany(entries),
       );
   }

@@ -1,3 +1,4 @@
+import {HOUR_MS} from '../../../src/utils/durations';
 import {restartTestStore} from '../../support/create_test_store';
 import {
   appendBlock,
@@ -31,7 +32,7 @@ describe('a run', () => {
   it.each([
     [1999, []],
     [2000, ['fetchNotes', 'uploadNotes']],
-    [3600000, ['fetchNotes', 'uploadNotes']],
+    [HOUR_MS, ['fetchNotes', 'uploadNotes']],
   ])('has sent, %i ms after an edit, %j', async (elapsedMs, expected) => {
     appendBlock(device, 'tea');
 
