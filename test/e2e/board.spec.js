@@ -2,7 +2,7 @@ import {expect, test} from '@playwright/test';
 
 import {buildNote} from '../fakes/note_builders';
 import {buildArrangedNotes} from '../support/board_notes';
-import {getButton, openApp, restartApp} from './support/app';
+import {flushNoteWrites, getButton, openApp, restartApp} from './support/app';
 import {getCard, getCardPosition, openBoard, pressCard} from './support/board';
 import {installRenderLog, takeRenderLog} from './support/render_log';
 
@@ -42,7 +42,7 @@ test('a dropped card keeps its position after a restart', async ({page}) => {
   await page.waitForFunction(
     () => window.previewStore.notes.activeNotes[0].x > 16,
   );
-  await page.evaluate(() => window.previewStore.notes.flushWrites());
+  await flushNoteWrites(page);
 
   await restartApp(page);
 

@@ -7,7 +7,7 @@ import {
   buildParagraphs,
   buildRun,
 } from '../fakes/note_builders';
-import {getButton, openApp, restartApp} from './support/app';
+import {flushNoteWrites, getButton, openApp, restartApp} from './support/app';
 import {
   createInputMethod,
   focusBodyEnd,
@@ -40,7 +40,7 @@ function expectBlockTexts(page, expectedTexts) {
 
 async function reopenAfterRestart(page) {
   await leaveEditor(page);
-  await page.evaluate(() => window.previewStore.notes.flushWrites());
+  await flushNoteWrites(page);
   await restartApp(page);
   await openNoteById(page, (await getStoredNote(page)).id);
 }

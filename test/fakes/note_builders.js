@@ -39,3 +39,10 @@ export function buildNote(fields) {
   const note = createNoteRecord({x: 16, y: 16, ...fields}, DEFAULT_TIMESTAMP);
   return {...note, ...fields};
 }
+
+/** Returns notes titled "Note 0", "Note 1" and so on. */
+export function buildNotes(count, fields) {
+  return Array.from({length: count}, (_, index) =>
+    buildNote({title: `Note ${index}`, ...fields}),
+  );
+}

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import {
   buildChecklist,
   buildNote,
+  buildNotes,
   buildParagraphs,
 } from '../fakes/note_builders';
 import {exportFile, importFile} from '../support/backup_files';
@@ -67,7 +68,7 @@ it('reports a damaged note that it leaves out', async () => {
 
 it('refuses to write more UTF-8 bytes than import accepts', async () => {
   const body = buildParagraphs(['한'.repeat(20000)]);
-  const notes = Array.from({length: 840}, () => buildNote({body}));
+  const notes = buildNotes(840, {body});
   const {store} = await createTestStore({notes});
 
   expect(await store.backup.exportBackup()).toEqual({status: 'exportTooLarge'});

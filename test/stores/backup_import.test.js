@@ -1,16 +1,12 @@
 import {reaction} from 'mobx';
 
-import {buildNote} from '../fakes/note_builders';
+import {buildNote, buildNotes} from '../fakes/note_builders';
 import backupFixture from '../fixtures/backup_v1.json';
 import {buildBackup, importFile} from '../support/backup_files';
 import {createTestStore, restartTestStore} from '../support/create_test_store';
 
 const NOTE = buildNote({title: 'Groceries'});
 const BACKUP = buildBackup([NOTE]);
-
-function buildNotes(count) {
-  return Array.from({length: count}, () => buildNote({title: 'Note'}));
-}
 
 function getTitles({store}) {
   return store.notes.activeNotes.map(note => note.title);

@@ -1,14 +1,11 @@
-import {createFakeBilling} from '../fakes/fake_billing';
 import {buildNote} from '../fakes/note_builders';
 import {exportFile, importFile} from '../support/backup_files';
-import {createTestStore} from '../support/create_test_store';
-
-const CREDENTIALS = {email: 'owner@example.com', password: 'correct horse'};
-
-function createPremiumDevice(options) {
-  const billing = createFakeBilling({purchaseState: 'purchased'});
-  return createTestStore({billing, ...options});
-}
+import {
+  createDevice,
+  createSyncedDevice,
+  signIn,
+  syncDevices,
+} from '../support/sync_devices';
 
 describe('a backed-up note whose deletion has synced', () => {
   let device;
@@ -16,18 +13,16 @@ describe('a backed-up note whose deletion has synced', () => {
 
   beforeEach(async () => {
     const note = buildNote({title: 'Groceries'});
-    device = await createPremiumDevice({notes: [note]});
-    await device.store.account.signUp(CREDENTIALS);
-    await device.store.sync.syncNotes();
+    device = await createSyncedDevice({notes: [note]});
     contents = await exportFile(device);
     await device.store.notes.purgeNotes([note.id]);
-    await device.store.sync.syncNotes();
+    await syncDevices(device);
   });
 
   it('survives the sync after its import', async () => {
     await importFile(device, contents);
 
-    await device.store.sync.syncNotes();
+    await syncDevices(device);
 
     expect(device.store.notes.activeNotes).toMatchObject([
       {title: 'Groceries', dirty: false},
@@ -35,11 +30,10 @@ describe('a backed-up note whose deletion has synced', () => {
   });
 
   it('survives on a new device that imports before signing in', async () => {
-    const newDevice = await createPremiumDevice({syncApi: device.syncApi});
+    const newDevice = await createDevice({server: device.syncApi.server});
     await importFile(newDevice, contents);
 
-    await newDevice.store.account.signIn(CREDENTIALS);
-    await newDevice.store.sync.syncNotes();
+    await signIn(newDevice);
 
     expect(newDevice.store.notes.activeNotes).toMatchObject([
       {title: 'Groceries', dirty: false},

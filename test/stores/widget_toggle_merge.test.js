@@ -1,11 +1,11 @@
 import {getWidgetState} from '../../dev/preview/home_screen/widget_state';
 import {createRootStore} from '../../src/components/app/app_store';
 import {buildChecklist} from '../fakes/note_builders';
+import {getCheckedStates} from '../support/checked_states';
 import {createTestServices, trackTestStore} from '../support/create_test_store';
 import {
   buildGroceryNote,
   createWidgetTestStore,
-  getCheckedStates,
   NOTE_ID,
   restartWidgetTestStore,
   writeToggle,

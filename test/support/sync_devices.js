@@ -22,12 +22,6 @@ export function buildShoppingNote(fields) {
   return buildNote({id: NOTE_ID, title: 'Shop', body, ...fields});
 }
 
-export function buildNotes(count, fields) {
-  return Array.from({length: count}, (_, index) =>
-    buildNote({title: `Note ${index}`, ...fields}),
-  );
-}
-
 /** Starts a Premium device that is signed out. */
 export function createDevice({server, ...options} = {}) {
   return createTestStore({

@@ -55,10 +55,6 @@ export function readManifest(widgetStorage) {
   return JSON.parse(widgetStorage.files.get('widget_manifest.json'));
 }
 
-export function getCheckedStates(note) {
-  return note.body.blocks.map(block => block.checked);
-}
-
 export function createBoundWidgetStorage(bindings, overrides) {
   const widgetStorage = createFakeWidgetStorage(overrides);
   writeBindings(widgetStorage, bindings);

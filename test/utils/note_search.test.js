@@ -1,5 +1,10 @@
 import {prepareSearch, searchNotes} from '../../src/utils/note_search';
-import {buildNote, buildParagraphs, buildRun} from '../fakes/note_builders';
+import {
+  buildNote,
+  buildNotes,
+  buildParagraphs,
+  buildRun,
+} from '../fakes/note_builders';
 
 function isFound(text, query) {
   const note = buildNote({body: buildParagraphs(text.split('\n'))});
@@ -114,11 +119,8 @@ it('searches a list that was reordered in place', () => {
 });
 
 describe('prepareSearch', () => {
-  const buildNotes = () =>
-    ['First', 'Second', 'Third'].map(title => buildNote({title}));
-
   it('stops each call at its character budget', () => {
-    const notes = buildNotes();
+    const notes = buildNotes(3);
 
     expect(notes.map(() => prepareSearch(notes, 1))).toEqual([
       false,
@@ -128,7 +130,7 @@ describe('prepareSearch', () => {
   });
 
   it('spends no budget on notes that another list has cached', () => {
-    const notes = buildNotes();
+    const notes = buildNotes(3);
     prepareSearch(notes, Infinity);
 
     expect(prepareSearch([...notes], 1)).toBe(true);

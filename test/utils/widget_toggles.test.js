@@ -4,12 +4,9 @@ import {
   buildNote,
   buildParagraphs,
 } from '../fakes/note_builders';
+import {getCheckedStates} from '../support/checked_states';
 
 const EGGS_TOGGLE = {blockIndex: 1, blockText: 'eggs', checked: true};
-
-function getCheckedStates(note) {
-  return note.body.blocks.map(block => block.checked);
-}
 
 describe('applyWidgetToggle', () => {
   it.each([

@@ -23,6 +23,10 @@ export function addNotes(page, notes) {
   );
 }
 
+export function flushNoteWrites(page) {
+  return page.evaluate(() => window.previewStore.notes.flushWrites());
+}
+
 export function setDeviceSetting(page, name, value) {
   return page.evaluate(
     setting => window.previewDevice.setDeviceSetting(...setting),

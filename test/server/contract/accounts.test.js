@@ -1,4 +1,4 @@
-import {describeContract} from '../support/test_api';
+import {describeContract} from '../support/suite_setup';
 import {createCredentials} from '../support/test_server';
 import {buildWireNote} from '../support/wire_notes';
 

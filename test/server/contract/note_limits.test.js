@@ -1,4 +1,4 @@
-import {describeContract} from '../support/test_api';
+import {describeContract} from '../support/suite_setup';
 import {
   buildLargeNotes,
   buildTombstone,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {buildParagraphs} from '../../fakes/note_builders';
-import {describeContract} from '../support/test_api';
+import {describeContract} from '../support/suite_setup';
 import {
   buildTombstone,
   buildWireNote,

@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '../../../server/src/durations';
-import {describeContract} from '../support/test_api';
+import {describeContract} from '../support/suite_setup';
 import {createCredentials} from '../support/test_server';
 
 const NEW_PASSWORD = 'second password';

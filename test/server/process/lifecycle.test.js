@@ -1,8 +1,8 @@
 import {createSyncApi} from '../../../src/api/SyncApi';
 import {startBlockedUpload} from '../support/blocked_upload';
+import {startDatabaseProxy} from '../support/database_proxy';
 import {spawnScript, startServerProcess} from '../support/server_process';
-import {startDatabaseProxy} from '../support/tcp_proxy';
-import {setUpTestServer} from '../support/test_api';
+import {setUpTestServer} from '../support/suite_setup';
 import {createCredentials} from '../support/test_server';
 import {waitUntil} from '../support/wait_until';
 import {buildWireNote} from '../support/wire_notes';

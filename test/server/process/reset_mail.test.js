@@ -1,5 +1,5 @@
 import {createSyncApi} from '../../../src/api/SyncApi';
-import {setUpTestServer} from '../support/test_api';
+import {setUpTestServer} from '../support/suite_setup';
 import {createCredentials} from '../support/test_server';
 
 const server = setUpTestServer();

@@ -6,7 +6,7 @@ import axios from 'axios';
 
 import {createSyncApi} from '../../../src/api/SyncApi';
 import {createFakeSyncApi} from '../../fakes/fake_sync_api';
-import {setUpTestServer} from '../support/test_api';
+import {setUpTestServer} from '../support/suite_setup';
 import {createCredentials} from '../support/test_server';
 import {buildWireNote} from '../support/wire_notes';
 

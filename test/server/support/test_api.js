@@ -1,9 +1,7 @@
-/* eslint-env jest */
 import {createApp} from '../../../server/src/http/app';
-import {createPostgresRepository} from '../../../server/src/postgres/repository';
 import {createMemoryRepository} from '../../fakes/memory_repository';
 import {getResetCode} from './smtp_listener';
-import {createCredentials, startTestServer} from './test_server';
+import {createCredentials} from './test_server';
 
 const UNREACHED_RATE_LIMIT = 100000;
 
@@ -76,37 +74,4 @@ export function createTestApi(appOptions) {
       };
     },
   };
-}
-
-function describeRepository(name, createRepository, defineTests) {
-  describe(name, () => {
-    const api = {};
-    beforeEach(() => {
-      const repository = createRepository();
-      Object.assign(api, createTestApi({repository}), {repository});
-    });
-    afterEach(() => api.close());
-    defineTests(api);
-  });
-}
-
-/** Returns an object that holds a running test server during this file. */
-export function setUpTestServer() {
-  const server = {};
-  beforeAll(async () => {
-    Object.assign(server, await startTestServer());
-  });
-  afterAll(() => server.stop?.());
-  return server;
-}
-
-/** Runs the tests that `defineTests(api)` defines on both repositories. */
-export function describeContract(defineTests) {
-  // Starting the server migrates its database.
-  const server = setUpTestServer();
-  const createRepository = () =>
-    createPostgresRepository(server.settings.DATABASE_URL);
-
-  describeRepository('in memory', createMemoryRepository, defineTests);
-  describeRepository('on PostgreSQL', createRepository, defineTests);
 }

@@ -1,8 +1,8 @@
 import {HOUR_MS} from '../../../src/utils/durations';
+import {buildNotes} from '../../fakes/note_builders';
 import {restartTestStore} from '../../support/create_test_store';
 import {
   appendBlock,
-  buildNotes,
   createDevice,
   createSyncedDevice,
   CREDENTIALS,

@@ -1,4 +1,5 @@
 import {DAY_MS, HOUR_MS} from '../../../src/utils/durations';
+import {exportFile, importFile} from '../../support/backup_files';
 import {
   appendBlock,
   createSyncedPair,
@@ -94,13 +95,11 @@ describe('a purged note', () => {
   });
 
   it('returns to both devices when a backup is imported', async () => {
-    const {store, sharing, filePicker} = deviceA;
-    await store.backup.exportBackup();
-    store.notes.purgeNotes([NOTE_ID]);
+    const contents = await exportFile(deviceA);
+    deviceA.store.notes.purgeNotes([NOTE_ID]);
     await syncDevices(deviceA, deviceB);
-    filePicker.contents = sharing.sharedItems[0].contents;
 
-    await store.backup.importBackup();
+    await importFile(deviceA, contents);
     await syncDevices(deviceA, deviceB, deviceA);
 
     expect([deviceA, deviceB].map(getBoardTexts)).toEqual([

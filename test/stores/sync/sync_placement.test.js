@@ -1,6 +1,6 @@
 import {arrangeNotes} from '../../../src/utils/board_layout';
+import {buildNotes} from '../../fakes/note_builders';
 import {
-  buildNotes,
   createDevice,
   signIn,
   signUp,

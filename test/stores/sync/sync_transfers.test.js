@@ -1,8 +1,11 @@
 import {reaction} from 'mobx';
 
-import {buildNote, buildParagraphs} from '../../fakes/note_builders';
 import {
+  buildNote,
   buildNotes,
+  buildParagraphs,
+} from '../../fakes/note_builders';
+import {
   createDevice,
   createSyncedDevice,
   createSyncedPair,

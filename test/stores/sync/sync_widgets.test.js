@@ -1,14 +1,11 @@
+import {getCheckedStates} from '../../support/checked_states';
 import {
   appendBlock,
   createSyncedPair,
   NOTE_ID,
   syncDevices,
 } from '../../support/sync_devices';
-import {
-  getCheckedStates,
-  readNoteFile,
-  writeToggle,
-} from '../../support/widget_support';
+import {readNoteFile, writeToggle} from '../../support/widget_support';
 
 beforeEach(() => jest.useFakeTimers());
 

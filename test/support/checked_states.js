@@ -1,0 +1,3 @@
+export function getCheckedStates(note) {
+  return note.body.blocks.map(block => block.checked);
+}
