@@ -6,12 +6,22 @@ import {flushNoteWrites, getButton, openApp, restartApp} from './support/app';
 import {getCard, getCardPosition, openBoard, pressCard} from './support/board';
 import {installRenderLog, takeRenderLog} from './support/render_log';
 
-test('a fresh install opens on an empty Board below the ad', async ({page}) => {
-  await openApp(page);
+test.describe('a fresh install', () => {
+  test.beforeEach(({page}) => openApp(page));
 
-  await expect(page.getByText('No notes yet')).toBeVisible();
-  await expect(page.getByText('Ad', {exact: true})).toBeVisible();
-  await expect(page.getByText(/sign in/i)).toHaveCount(0);
+  test('opens on an empty Board', async ({page}) => {
+    await expect(page.getByText('No notes yet')).toBeVisible();
+  });
+
+  test('shows the ad', async ({page}) => {
+    await expect(page.getByText('Ad', {exact: true})).toBeVisible();
+  });
+
+  test('asks for no sign-in', async ({page}) => {
+    await page.getByText('No notes yet').waitFor();
+
+    await expect(page.getByText(/sign in/i)).toHaveCount(0);
+  });
 });
 
 test('Arrange aligns cards with the starred note first', async ({page}) => {

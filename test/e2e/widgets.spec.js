@@ -114,7 +114,8 @@ test('a third free widget is a locked placeholder that opens Premium', async ({
 });
 
 test('removing a widget unlocks the third', async ({page}) => {
-  await addThirdWidget(page);
+  const {widget} = await addThirdWidget(page);
+  await widget.getByText('Widget locked').waitFor();
 
   await removeWidget(page, 0);
 

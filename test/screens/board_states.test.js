@@ -56,10 +56,15 @@ it('shows an indicator while notes load', async () => {
 });
 
 describe('after a failed read', () => {
-  it('does not show an empty Board', async () => {
+  it('reports the failure', async () => {
     await renderWithReadError();
 
     expect(screen.getByText('Couldn’t open your notes')).toBeOnTheScreen();
+  });
+
+  it('does not show an empty Board', async () => {
+    await renderWithReadError();
+
     expect(screen.queryByText('No notes yet')).toBeNull();
   });
 

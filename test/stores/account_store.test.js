@@ -118,8 +118,10 @@ describe('signing out', () => {
 
     expect(await secureStorage.getItem('session')).toBeNull();
   });
+});
 
-  it('keeps the e-mail address of an expired session', async () => {
+describe('an expired session', () => {
+  it('keeps the e-mail address', async () => {
     const {account} = await createSignedInStore();
 
     await account.expireSession();

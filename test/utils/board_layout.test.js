@@ -40,14 +40,22 @@ function roundPosition({x, y}) {
 }
 
 describe('arrangeNotes', () => {
-  it('orders starred notes first, then the most recently updated', () => {
+  it('puts a starred note before a newer one', () => {
     const positions = arrangeNotes([
-      buildNote({id: 'older', updatedAt: 2}),
-      buildNote({id: 'newer', updatedAt: 3}),
+      buildNote({id: 'newer', updatedAt: 2}),
       buildNote({id: 'starred', updatedAt: 1, starred: true}),
     ]);
 
-    expect(positions.map(({id}) => id)).toEqual(['starred', 'newer', 'older']);
+    expect(positions.map(({id}) => id)).toEqual(['starred', 'newer']);
+  });
+
+  it('puts a newer note before an older one', () => {
+    const positions = arrangeNotes([
+      buildNote({id: 'a', updatedAt: 1}),
+      buildNote({id: 'b', updatedAt: 2}),
+    ]);
+
+    expect(positions.map(({id}) => id)).toEqual(['b', 'a']);
   });
 
   it.each([

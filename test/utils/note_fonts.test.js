@@ -63,6 +63,7 @@ describe('getTextMetrics', () => {
       pixelRatio: 2.625,
     });
 
-    expect(lineHeight * 2.625).toBeCloseTo(68);
+    // 68 pixels.
+    expect(lineHeight).toBeCloseTo(25.9048, 3);
   });
 });
