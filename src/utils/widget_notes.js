@@ -1,5 +1,3 @@
-import {WIDGET_SIZES} from './widget_sizes';
-
 const NEWEST_NOTE_COUNT = 50;
 
 /** Returns the last updated of `notes`, newest first, in linear time. */
@@ -35,24 +33,4 @@ export function updateNewestNotes(newestNotes, changedRecords, getActiveNotes) {
     }
   }
   return selectNewestNotes(notesById.values());
-}
-
-/**
- * Returns `choices` with `choice`, a `{noteId, size}`, first. Each size keeps
- * its previous choice, which applies again if this note moves to another size.
- */
-export function addNoteChoice(choices, choice) {
-  const otherChoices = choices.filter(({noteId}) => noteId !== choice.noteId);
-  const latestChoices = otherChoices.filter(
-    other => other === otherChoices.find(({size}) => size === other.size),
-  );
-  return [choice, ...latestChoices];
-}
-
-export function getChosenNoteIds(choices) {
-  const entries = WIDGET_SIZES.map(size => [
-    size,
-    choices.find(choice => choice.size === size)?.noteId ?? null,
-  ]);
-  return Object.fromEntries(entries);
 }

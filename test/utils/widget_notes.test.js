@@ -1,10 +1,6 @@
 import fc from 'fast-check';
 
-import {
-  addNoteChoice,
-  getChosenNoteIds,
-  updateNewestNotes,
-} from '../../src/utils/widget_notes';
+import {updateNewestNotes} from '../../src/utils/widget_notes';
 
 describe('updateNewestNotes', () => {
   const recordArbitrary = fc.record({
@@ -45,32 +41,5 @@ describe('updateNewestNotes', () => {
     updateNewestNotes([note], [{...note, updatedAt: 2}], getActiveNotes);
 
     expect(getActiveNotes).not.toHaveBeenCalled();
-  });
-});
-
-describe('addNoteChoice', () => {
-  const smallChoices = ['a', 'b', 'c'].map(noteId => ({noteId, size: 'small'}));
-
-  it('replaces the note of a size', () => {
-    const choices = smallChoices.reduce(addNoteChoice, []);
-
-    expect(getChosenNoteIds(choices).small).toBe('c');
-  });
-
-  it('restores the previous note of a size that the new note leaves', () => {
-    const choices = [...smallChoices, {noteId: 'c', size: 'large'}].reduce(
-      addNoteChoice,
-      [],
-    );
-
-    expect(getChosenNoteIds(choices)).toEqual({
-      small: 'b',
-      medium: null,
-      large: 'c',
-    });
-  });
-
-  it('drops choices before the previous one', () => {
-    expect(smallChoices.reduce(addNoteChoice, [])).toHaveLength(2);
   });
 });

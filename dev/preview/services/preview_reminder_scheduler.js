@@ -4,8 +4,8 @@ import {
   emitDeviceEvent,
   getDeviceSetting,
 } from '../preview_device';
+import {previewLinks} from './preview_links';
 import {showNotificationBanners} from './preview_notification_banners';
-import {previewLinks} from './preview_system';
 
 // Polling follows the simulated clock, which a timeout would not.
 const POLL_INTERVAL_MS = 500;

@@ -18,7 +18,3 @@ export const previewSharing = {
     downloadBlob(fileName, new Blob([contents], {type: mimeType})),
   async removeSharedFiles() {},
 };
-
-export const previewClipboard = {
-  copyText: text => navigator.clipboard.writeText(text),
-};

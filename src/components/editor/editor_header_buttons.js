@@ -11,7 +11,7 @@ import {useServices} from '../hooks/use_services';
 import {useStore} from '../hooks/use_store';
 import {SHEET_IDS} from '../sheets/sheet_ids';
 import {openNoteSheet} from './editor_commands';
-import {useDeleteOpenNote} from './use_editor_lifecycle';
+import {useDeleteOpenNote} from './use_delete_open_note';
 
 export const EditorHeaderButtons = observer(function EditorHeaderButtons() {
   const {editor, notes} = useStore();

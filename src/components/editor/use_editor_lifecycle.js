@@ -6,21 +6,8 @@ import {SheetManager} from 'react-native-actions-sheet';
 
 import {useServices} from '../hooks/use_services';
 import {useStore} from '../hooks/use_store';
-import {useUndoBar} from '../hooks/use_undo_bar';
 import {endEditing} from './editor_commands';
-
-function useOfferRestore() {
-  const {notes} = useStore();
-  const {showUndoBar} = useUndoBar();
-  const {t} = useTranslation();
-
-  return function offerRestore(noteId) {
-    showUndoBar({
-      message: t('editor.movedToTrash'),
-      onUndo: () => notes.restoreNote(noteId),
-    });
-  };
-}
+import {useOfferRestore} from './use_offer_restore';
 
 /** Keeps the note open in the store until the screen unmounts, for any reason. */
 export function useKeepNoteOpen(noteId) {
@@ -95,23 +82,4 @@ export function useLeaveWhenDeleted() {
       ),
     [editor],
   );
-}
-
-export function useDeleteOpenNote() {
-  const navigation = useNavigation();
-  const {editor} = useStore();
-  const offerRestore = useOfferRestore();
-
-  return async function deleteOpenNote() {
-    await endEditing(editor);
-    const {noteId} = editor;
-    // The second tap of a double tap finds the note closed.
-    if (noteId === null) {
-      return;
-    }
-    if (editor.deleteNote()) {
-      offerRestore(noteId);
-    }
-    navigation.pop();
-  };
 }

@@ -5,8 +5,8 @@ import {
   isFreeWidget,
   selectActiveWidget,
 } from '../../utils/widget_bindings';
+import {addNoteChoice, getChosenNoteIds} from '../../utils/widget_choices';
 import {BINDINGS_PATH, parseWidgetFile} from '../../utils/widget_files';
-import {addNoteChoice, getChosenNoteIds} from '../../utils/widget_notes';
 import {WIDGET_SIZES} from '../../utils/widget_sizes';
 import {loadModel, saveModel} from '../model_storage';
 

@@ -1,10 +1,5 @@
 import {createFakeAppState} from '../../../test/fakes/fake_app_state';
-import {
-  addDeviceListener,
-  emitDeviceEvent,
-  urlParameters,
-} from '../preview_device';
-import {previewToast} from './preview_toast';
+import {addDeviceListener, emitDeviceEvent} from '../preview_device';
 
 export function createPreviewAppState() {
   const appState = createFakeAppState();
@@ -25,19 +20,3 @@ export function createPreviewAppState() {
   window.addEventListener('beforeunload', () => appState.setActive(false));
   return appState;
 }
-
-export const previewLinks = {
-  getInitialUrl: async () => urlParameters.get('link'),
-  addUrlListener: listener => addDeviceListener('openUrl', listener),
-  async openSettings() {
-    previewToast.showToast('A phone opens its system settings here.');
-  },
-};
-
-export const previewLocale = {
-  getLanguageTags: () => [...navigator.languages],
-  uses24HourClock() {
-    const format = new Intl.DateTimeFormat(undefined, {hour: 'numeric'});
-    return !format.resolvedOptions().hour12;
-  },
-};

@@ -1,0 +1,3 @@
+export const previewClipboard = {
+  copyText: text => navigator.clipboard.writeText(text),
+};
