@@ -6,6 +6,10 @@ import {truncateText} from './graphemes';
 const MAX_LABEL_BLOCK_COUNT = 20;
 const MAX_LABEL_BLOCK_LENGTH = 400;
 
+function joinLabels(labels) {
+  return labels.filter(Boolean).join('. ');
+}
+
 function formatBlockLabel(block, t) {
   const text = truncateText(getBlockText(block), MAX_LABEL_BLOCK_LENGTH).trim();
   if (block.type !== 'check' || text === '') {
@@ -21,12 +25,10 @@ export function formatCardLabel(note, t) {
   const blockLabels = note.body.blocks
     .slice(0, MAX_LABEL_BLOCK_COUNT)
     .map(block => formatBlockLabel(block, t));
-  const text = [note.title.trim(), ...blockLabels].filter(Boolean).join('. ');
-  return [
+  const text = joinLabels([note.title.trim(), ...blockLabels]);
+  return joinLabels([
     text || t('common.untitled'),
     note.starred && t('board.starred'),
     note.reminderId && t('board.hasReminder'),
-  ]
-    .filter(Boolean)
-    .join('. ');
+  ]);
 }

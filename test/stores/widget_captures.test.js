@@ -28,7 +28,9 @@ async function createCapturedStore() {
 function suspendNextCapture(imageCapture) {
   const {captureView} = imageCapture;
   let resumeCapture;
-  const resumption = new Promise(resolve => (resumeCapture = resolve));
+  const resumption = new Promise(resolve => {
+    resumeCapture = resolve;
+  });
   imageCapture.captureView = async (...parameters) => {
     imageCapture.captureView = captureView;
     await resumption;

@@ -1,4 +1,4 @@
-import {PAPER_PATTERNS} from '@paperpin/protocol/note_fields';
+import {ATTACHMENTS, PAPER_PATTERNS} from '@paperpin/protocol/note_fields';
 import {MAX_TEXT_SIZE, MIN_TEXT_SIZE} from '@paperpin/protocol/note_limits';
 
 import {PAPER_THEMES} from '../../../src/components/paper/paper_themes';
@@ -9,7 +9,7 @@ import {buildNote} from '../../../test/fakes/note_builders';
 import {getSampleFields} from '../../sample_note_fields';
 
 const SQUARE = {width: 176, height: 176};
-const ATTACHMENTS = ['tape', 'pin', 'clip'];
+const VISIBLE_ATTACHMENTS = ATTACHMENTS.filter(name => name !== 'none');
 const TEXT_SIZES = createRange(MIN_TEXT_SIZE, MAX_TEXT_SIZE + 1, 1);
 const FONT_SAMPLE_TEXTS = [
   'Pick up the bike on Friday',
@@ -58,7 +58,7 @@ export const GALLERY_SECTIONS = {
     cardProps: SQUARE,
     notes: buildThemeSamples(index => ({
       paperPattern: PAPER_PATTERNS.at(-1 - (index % PAPER_PATTERNS.length)),
-      attachment: ATTACHMENTS[index % ATTACHMENTS.length],
+      attachment: VISIBLE_ATTACHMENTS[index % VISIBLE_ATTACHMENTS.length],
     })),
   },
   fonts: {

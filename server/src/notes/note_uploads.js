@@ -18,18 +18,22 @@ function isUploadAccepted(upload, stored) {
 /** Returns the account's note count after `uploads`, without tombstones. */
 function getNextNoteCount(noteCount, uploads, metadataById) {
   const isCounted = ({id}) => metadataById.get(id)?.isTombstone === false;
-  const removed = uploads.filter(note => isTombstone(note) && isCounted(note));
-  const added = uploads.filter(note => !isTombstone(note) && !isCounted(note));
+  const purgedNotes = uploads.filter(
+    note => isTombstone(note) && isCounted(note),
+  );
+  const addedNotes = uploads.filter(
+    note => !isTombstone(note) && !isCounted(note),
+  );
 
-  const availableCount = MAX_NOTE_COUNT - noteCount + removed.length;
-  if (added.length > availableCount) {
+  const availableCount = MAX_NOTE_COUNT - noteCount + purgedNotes.length;
+  if (addedNotes.length > availableCount) {
     throw new ApiError(
       'note_limit_reached',
       `An account holds at most ${MAX_NOTE_COUNT} notes`,
-      {noteIds: added.slice(availableCount).map(note => note.id)},
+      {noteIds: addedNotes.slice(availableCount).map(note => note.id)},
     );
   }
-  return noteCount + added.length - removed.length;
+  return noteCount + addedNotes.length - purgedNotes.length;
 }
 
 async function readConflicts(transaction, noteIds, metadataById) {

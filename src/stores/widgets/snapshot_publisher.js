@@ -87,10 +87,12 @@ export function createSnapshotPublisher(root, onPublished) {
 
   /** Resolves to whether the files are current. A failure is retried. */
   async function publishSnapshots() {
-    const isPublished = await enqueueTask(writeSnapshots).then(
-      () => true,
-      () => false,
-    );
+    let isPublished = true;
+    try {
+      await enqueueTask(writeSnapshots);
+    } catch {
+      isPublished = false;
+    }
     clearTimeout(retryTimer);
     if (!isAlive(root)) {
       return false;

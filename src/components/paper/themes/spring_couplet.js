@@ -62,18 +62,17 @@ function createOutlinePath(size) {
 function createFleckPaths(size) {
   const getRandom = createRandom(FLECK_SEED);
   const paths = {text: '', dim: '', bright: ''};
-  createRandomPoints(size, AREA_PER_FLECK, getRandom).forEach(
-    ({x, y}, index) => {
-      const marginTone = index % 2 === 0 ? 'dim' : 'bright';
-      const isBehindText = isWithinInsets({x, y}, size, TEXT_FLECK_INSETS);
-      paths[isBehindText ? 'text' : marginTone] += createPolygonPath([
-        [x, y],
-        [x + getRandom(0.5, 1.3), y - getRandom(0, 0.5)],
-        [x + getRandom(0.7, 1.5), y + getRandom(0.4, 1.2)],
-        [x, y + getRandom(0.7, 1.5)],
-      ]);
-    },
-  );
+  const points = createRandomPoints(size, AREA_PER_FLECK, getRandom);
+  points.forEach(({x, y}, index) => {
+    const marginTone = index % 2 === 0 ? 'dim' : 'bright';
+    const isBehindText = isWithinInsets({x, y}, size, TEXT_FLECK_INSETS);
+    paths[isBehindText ? 'text' : marginTone] += createPolygonPath([
+      [x, y],
+      [x + getRandom(0.5, 1.3), y - getRandom(0, 0.5)],
+      [x + getRandom(0.7, 1.5), y + getRandom(0.4, 1.2)],
+      [x, y + getRandom(0.7, 1.5)],
+    ]);
+  });
   return paths;
 }
 
