@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import {addDisposer, flow, getRoot, isAlive} from 'mobx-state-tree';
 
 import {EMPTY_HISTORY} from '../utils/edit_history';
-import {isNoteEmpty} from '../utils/note_records';
+import {isNoteEmpty} from '../utils/note_text';
 import {DraftModel} from './editor/DraftModel';
 import {
   discardEmptyNote,

@@ -5,6 +5,7 @@ import {
 } from '@paperpin/protocol/note_fields';
 import uuid from 'react-native-uuid';
 
+import {getFullText} from './note_text';
 import {hashText} from './text_hash';
 
 export const NOTE_DEFAULTS = {
@@ -21,25 +22,8 @@ export const NOTE_DEFAULTS = {
   deletedAt: null,
 };
 
-const FIRST_TEXT_LINE_PATTERN = /\S.*/;
-
-export function isNoteEmpty(note) {
-  return note.title.trim() === '' && note.plainText.trim() === '';
-}
-
 export function compareNewestFirst(first, second) {
   return second.updatedAt - first.updatedAt;
-}
-
-/** Returns the title, or else the first line with text, or else ''. */
-export function getNoteHeading(note) {
-  const [firstLine = ''] = FIRST_TEXT_LINE_PATTERN.exec(note.plainText) ?? [];
-  return note.title.trim() || firstLine.trim();
-}
-
-/** Reads `body`, because a synced note has no `plainText`. */
-export function getFullText(note) {
-  return `${note.title}\n${getPlainText(note.body)}`;
 }
 
 /** Returns the same id on every device for the same arguments. */

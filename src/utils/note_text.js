@@ -1,7 +1,23 @@
-import {getBlockText} from '@paperpin/protocol/note_fields';
+import {getBlockText, getPlainText} from '@paperpin/protocol/note_fields';
 
 const CHECKED_MARK = '☑';
 const UNCHECKED_MARK = '☐';
+const FIRST_TEXT_LINE_PATTERN = /\S.*/;
+
+export function isNoteEmpty(note) {
+  return note.title.trim() === '' && note.plainText.trim() === '';
+}
+
+/** Returns the title, or else the first line with text, or else ''. */
+export function getNoteHeading(note) {
+  const [firstLine = ''] = FIRST_TEXT_LINE_PATTERN.exec(note.plainText) ?? [];
+  return note.title.trim() || firstLine.trim();
+}
+
+/** Reads `body`, because a synced note has no `plainText`. */
+export function getFullText(note) {
+  return `${note.title}\n${getPlainText(note.body)}`;
+}
 
 function formatBlock(block) {
   if (block.type !== 'check') {

@@ -6,7 +6,8 @@ import {
 
 import {findMergeBase, getTrustedBase} from './merge_base';
 import {mergeNotes} from './note_merge';
-import {createLocalRecord, createNoteDigest, getFullText} from './note_records';
+import {createLocalRecord, createNoteDigest} from './note_records';
+import {getFullText} from './note_text';
 import {markRecordClean, rebaseRecord} from './sync_records';
 
 /** A note's days in the Trash count from this device's clock. */

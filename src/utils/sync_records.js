@@ -1,7 +1,8 @@
 import {isTombstone, pickPortableFields} from '@paperpin/protocol/note_fields';
 import isEqual from 'fast-deep-equal';
 
-import {createNoteDigest, isNoteEmpty} from './note_records';
+import {createNoteDigest} from './note_records';
+import {isNoteEmpty} from './note_text';
 
 /** `uploadConsent` is 'pending' or 'denied', and absent when none is needed. */
 export function isLocalOnly(record) {

@@ -1,10 +1,7 @@
 import {noteIdSchema} from '@paperpin/protocol/note_schema';
 
-import {
-  deriveNoteId,
-  getNoteHeading,
-  isNoteEmpty,
-} from '../../src/utils/note_records';
+import {deriveNoteId} from '../../src/utils/note_records';
+import {getNoteHeading, isNoteEmpty} from '../../src/utils/note_text';
 
 it.each([
   [{title: '', plainText: ''}, true],

@@ -2,7 +2,7 @@ import {reaction} from 'mobx';
 import {useEffect, useEffectEvent, useRef} from 'react';
 
 import {findCard} from '../../utils/board_index';
-import {isNoteEmpty} from '../../utils/note_records';
+import {isNoteEmpty} from '../../utils/note_text';
 import {useStore} from '../hooks/use_store';
 
 /** Calls `onReveal(card)` once a note written on this device is on the Board. */

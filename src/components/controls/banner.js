@@ -2,10 +2,10 @@ import {StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../theme/colors';
 import {RADIUS, SPACING} from '../../theme/metrics';
+import {useAnnouncement} from '../hooks/use_announcement';
 import {AppText} from './app_text';
 import {Icon} from './icon';
 import {TextButton} from './text_button';
-import {useAnnouncement} from './use_announcement';
 
 // The action moves below a message that it would leave narrower than this.
 const MIN_MESSAGE_WIDTH = 160;

@@ -11,7 +11,6 @@ export function IconButton({
   isFilled = false,
   isHighlighted = false,
   isDisabled = false,
-  style,
   ...pressableProps
 }) {
   const colors = useColors();
@@ -26,7 +25,6 @@ export function IconButton({
         isHighlighted && {backgroundColor: colors.accentTint},
         pressed && {backgroundColor: colors.pressed},
         isDisabled && styles.disabled,
-        style,
       ]}
       {...pressableProps}>
       <Icon

@@ -8,7 +8,7 @@ import {SIZES, SPACING} from '../../theme/metrics';
 const KEYBOARD_CLEARANCE = 2 * SIZES.row;
 
 /** A padded column that scrolls clear of the home bar and the keyboard. */
-export function ScrollScreen({children, contentStyle}) {
+export function ScrollScreen({children}) {
   const insets = useSafeAreaInsets();
 
   return (
@@ -18,7 +18,6 @@ export function ScrollScreen({children, contentStyle}) {
       contentContainerStyle={[
         styles.content,
         {paddingBottom: insets.bottom + SPACING.xl},
-        contentStyle,
       ]}>
       {children}
     </KeyboardAwareScrollView>

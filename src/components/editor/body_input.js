@@ -2,7 +2,7 @@ import {useEffect, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EnrichedTextInput} from 'react-native-enriched-html';
 
-import {isNoteEmpty} from '../../utils/note_records';
+import {isNoteEmpty} from '../../utils/note_text';
 import {useStore} from '../hooks/use_store';
 import {createBodyInputController} from './body_input_controller';
 

@@ -5,7 +5,7 @@ import {RADIUS, SIZES, SPACING} from '../../theme/metrics';
 import {AppText} from '../controls/app_text';
 import {Button} from '../controls/button';
 import {IconTile} from '../controls/icon_tile';
-import {useAnnouncement} from '../controls/use_announcement';
+import {useAnnouncement} from '../hooks/use_announcement';
 
 export function PermissionNotice({
   icon,

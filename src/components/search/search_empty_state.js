@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../controls/empty_state';
 import {PaperStack} from '../controls/paper_stack';
-import {useAnnouncement} from '../controls/use_announcement';
+import {useAnnouncement} from '../hooks/use_announcement';
 
 // Leaves the title above the keyboard.
 const MAX_PAPER_SIZE = 104;

@@ -1,5 +1,6 @@
 import {useEffect, useMemo, useReducer} from 'react';
 
+import {compareNewestFirst} from '../../utils/note_records';
 import {prepareSearch, searchNotes} from '../../utils/note_search';
 import {useActiveNotes} from '../hooks/use_active_notes';
 
@@ -14,10 +15,7 @@ export function useSearchResults(query) {
   const activeNotes = useActiveNotes();
   const [, requestRender] = useReducer(renderCount => renderCount + 1, 0);
   const sortedNotes = useMemo(
-    () =>
-      [...activeNotes].sort(
-        (first, second) => second.updatedAt - first.updatedAt,
-      ),
+    () => [...activeNotes].sort(compareNewestFirst),
     [activeNotes],
   );
   const isPrepared = prepareSearch(sortedNotes, CHARACTERS_PER_BATCH);

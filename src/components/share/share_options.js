@@ -6,8 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {isNoteEmpty} from '../../utils/note_records';
-import {formatNoteText} from '../../utils/note_text';
+import {formatNoteText, isNoteEmpty} from '../../utils/note_text';
 import {Cell} from '../cells/cell';
 import {CellGroup} from '../cells/cell_group';
 import {Banner} from '../controls/banner';

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../theme/colors';
-import {getNoteHeading} from '../../utils/note_records';
+import {getNoteHeading} from '../../utils/note_text';
 import {getRemainingTrashDays, getTrashStartTime} from '../../utils/trash';
 import {NoteCell} from '../cells/note_cell';
 import {AppText} from '../controls/app_text';

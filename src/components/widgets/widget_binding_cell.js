@@ -9,7 +9,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 
 import {useColors} from '../../theme/colors';
 import {SIZES, SPACING} from '../../theme/metrics';
-import {getNoteHeading} from '../../utils/note_records';
+import {getNoteHeading} from '../../utils/note_text';
 import {AppText} from '../controls/app_text';
 import {Icon} from '../controls/icon';
 import {IconTile} from '../controls/icon_tile';
@@ -29,11 +29,11 @@ export const WidgetBindingCell = observer(function WidgetBindingCell({
   isSelectable,
   onPress,
 }) {
-  const {widgets} = useStore();
+  const {notes, widgets} = useStore();
   const colors = useColors();
   const {t} = useTranslation();
   const {widgetId, noteId, size, width, height} = binding;
-  const note = widgets.getActiveNote(noteId);
+  const note = notes.getActiveNote(noteId);
   const isLocked = widgets.isWidgetLocked(widgetId);
   const placeholder = noteId ? DELETED_PLACEHOLDER : EMPTY_PLACEHOLDER;
   const label = note ? getNoteHeading(note) : t(placeholder.labelKey);

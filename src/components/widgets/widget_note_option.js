@@ -4,7 +4,7 @@ import {ActivityIndicator, Pressable, StyleSheet, View} from 'react-native';
 import {useColors} from '../../theme/colors';
 import {OPACITY, SHADOWS, SIZES, SPACING} from '../../theme/metrics';
 import {getCardSide} from '../../utils/board_geometry';
-import {getNoteHeading} from '../../utils/note_records';
+import {getNoteHeading} from '../../utils/note_text';
 import {ScaledNoteCard} from '../board/scaled_note_card';
 
 export function WidgetNoteOption({note, size, isBusy, isDisabled, onPress}) {

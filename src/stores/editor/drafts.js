@@ -1,7 +1,8 @@
 import {getPlainText} from '@paperpin/protocol/note_fields';
 
 import {mergeNotes} from '../../utils/note_merge';
-import {getNextUpdatedAt, isNoteEmpty} from '../../utils/note_records';
+import {getNextUpdatedAt} from '../../utils/note_records';
+import {isNoteEmpty} from '../../utils/note_text';
 import {saveConflictedCopies, saveRecoveredNotes} from '../sync/note_copies';
 
 /** A draft holds the fields of a note that the Editor's inputs change. */

@@ -3,11 +3,8 @@ import {MAX_TITLE_LENGTH} from '@paperpin/protocol/note_limits';
 
 import {truncateText} from '../../utils/graphemes';
 import {placeNotes} from '../../utils/note_placement';
-import {
-  createLocalRecord,
-  deriveNoteId,
-  getFullText,
-} from '../../utils/note_records';
+import {createLocalRecord, deriveNoteId} from '../../utils/note_records';
+import {getFullText} from '../../utils/note_text';
 
 /** The id depends on the text, so a repeated merge adds no duplicate. */
 function deriveCopyId(notes, note) {

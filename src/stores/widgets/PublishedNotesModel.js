@@ -50,8 +50,6 @@ export const PublishedNotesModel = WidgetBindingsModel.named(
     }
 
     return {
-      getActiveNote,
-
       getDimensions(size) {
         const binding = self.bindings.find(other => other.size === size);
         return binding ?? widgetStorage.defaultDimensions[size];

@@ -1,5 +1,5 @@
 import {truncateText} from '../../utils/graphemes';
-import {getNoteHeading} from '../../utils/note_records';
+import {getNoteHeading} from '../../utils/note_text';
 import {getTextColor} from '../../utils/paper_colors';
 
 const MAX_PICKER_TEXT_LENGTH = 60;

@@ -1,6 +1,6 @@
 import {arrangeNotes} from '../../../src/utils/board_layout';
 import {DAY_MS} from '../../../src/utils/durations';
-import {getFullText} from '../../../src/utils/note_records';
+import {getFullText} from '../../../src/utils/note_text';
 import {buildChecklist} from '../../fakes/note_builders';
 import {appendDraftBlock, toggleBlock} from '../sync_devices';
 
