@@ -84,7 +84,7 @@ function shortenPrefix(prefix) {
  * Returns a short single-line excerpt of `text` as `{prefix, match, suffix}`.
  * Without a match for `query`, `suffix` holds the start of `text`.
  */
-export function createExcerpt(text, query) {
+export function createMatchExcerpt(text, query) {
   const {start, end} = findMatchRange(text, query) ?? {start: 0, end: 0};
   return {
     prefix: shortenPrefix(text.slice(0, start)),

@@ -1,4 +1,4 @@
-import {createExcerpt} from '../../src/utils/search_highlight';
+import {createMatchExcerpt} from '../../src/utils/search_highlight';
 
 it.each([
   ['CAFE', 'Le Café noir', 'Café'],
@@ -11,20 +11,20 @@ it.each([
   ['할일', '오늘 할 일 목록', '할 일'],
   ['tea', '👩‍👩‍👧 tea', 'tea'],
 ])('maps the query %j in %j to %j', (query, text, expectedMatch) => {
-  expect(createExcerpt(text, query).match).toBe(expectedMatch);
+  expect(createMatchExcerpt(text, query).match).toBe(expectedMatch);
 });
 
 it.each(['우유 Café ', '明日は'])(
   'finds a match after a long run of %j',
   word => {
-    expect(createExcerpt(`${word.repeat(500)}Zebra`, 'zebra').match).toBe(
+    expect(createMatchExcerpt(`${word.repeat(500)}Zebra`, 'zebra').match).toBe(
       'Zebra',
     );
   },
 );
 
 it('starts at the block that contains the match', () => {
-  expect(createExcerpt('Milk\nSix eggs\n\nTea', 'eggs')).toEqual({
+  expect(createMatchExcerpt('Milk\nSix eggs\n\nTea', 'eggs')).toEqual({
     prefix: 'Six ',
     match: 'eggs',
     suffix: ' · Tea',
@@ -34,15 +34,17 @@ it('starts at the block that contains the match', () => {
 it('shortens a long prefix at a word boundary', () => {
   const text = 'A very large paper bag of strong white flour';
 
-  expect(createExcerpt(text, 'flour').prefix).toBe('…bag of strong white ');
+  expect(createMatchExcerpt(text, 'flour').prefix).toBe(
+    '…bag of strong white ',
+  );
 });
 
 it('bounds the suffix', () => {
-  expect(createExcerpt('a'.repeat(20000), 'a').suffix).toHaveLength(160);
+  expect(createMatchExcerpt('a'.repeat(20000), 'a').suffix).toHaveLength(160);
 });
 
 it('returns the start of a text without a match', () => {
-  expect(createExcerpt('Milk\nEggs', 'tea')).toEqual({
+  expect(createMatchExcerpt('Milk\nEggs', 'tea')).toEqual({
     prefix: '',
     match: '',
     suffix: 'Milk · Eggs',

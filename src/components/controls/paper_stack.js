@@ -14,7 +14,7 @@ const ICON_RATIO = 0.38;
 
 /**
  * The illustration of an empty state. `themeIds` are the left, front and right
- * papers. The front one shows `text` or `icon`.
+ * papers. The front paper shows `text` or `icon`.
  */
 export function PaperStack({themeIds, maxSize = DEFAULT_MAX_SIZE, text, icon}) {
   const {height} = useWindowDimensions();

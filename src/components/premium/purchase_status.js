@@ -5,7 +5,7 @@ import {Banner} from '../controls/banner';
 import {useStore} from '../hooks/use_store';
 import {PURCHASE_MESSAGES} from './purchase_messages';
 
-function getStatus(entitlement, result) {
+function getPurchaseStatus(entitlement, result) {
   if (entitlement.purchaseState !== 'none') {
     return entitlement.purchaseState;
   }
@@ -20,7 +20,7 @@ function getStatus(entitlement, result) {
 export const PurchaseStatus = observer(function PurchaseStatus({result}) {
   const {entitlement} = useStore();
   const {t} = useTranslation();
-  const status = getStatus(entitlement, result);
+  const status = getPurchaseStatus(entitlement, result);
 
   if (!status) {
     return null;

@@ -27,7 +27,6 @@ export function ReminderTimePicker({initialFireAt, onSubmit, onBack}) {
         languageTag={getRegionalLanguageTag(i18n.language, languageTags)}
         onChange={setFireAt}
       />
-
       <Button
         label={t('reminders.set')}
         onPress={() => onSubmit(startOfMinute(fireAt).getTime())}

@@ -1,12 +1,12 @@
 import {StyleSheet, Text} from 'react-native';
 
 import {useColors} from '../../theme/colors';
-import {createExcerpt} from '../../utils/search_highlight';
+import {createMatchExcerpt} from '../../utils/search_highlight';
 import {AppText} from '../controls/app_text';
 
 export function HighlightedText({text, query, ...textProps}) {
   const colors = useColors();
-  const {prefix, match, suffix} = createExcerpt(text, query);
+  const {prefix, match, suffix} = createMatchExcerpt(text, query);
   const matchColors = {
     color: colors.accentText,
     backgroundColor: colors.accentTint,

@@ -18,7 +18,7 @@ const FAILURE_KEYS = {
   invalidNote: 'backup.invalidNote',
 };
 
-function describeExport({exportedCount, omittedCount}, t) {
+function formatExportResult({exportedCount, omittedCount}, t) {
   return {
     hasFailure: omittedCount > 0,
     lines: [
@@ -28,7 +28,7 @@ function describeExport({exportedCount, omittedCount}, t) {
   };
 }
 
-function describeImport(result, t) {
+function formatImportResult(result, t) {
   const {activeCount, trashedCount, skippedCount, overLimitCount, isSaved} =
     result;
   const hasNewNotes = activeCount + trashedCount + overLimitCount > 0;
@@ -46,12 +46,12 @@ function describeImport(result, t) {
   };
 }
 
-function describeResult(result, t) {
+function formatResult(result, t) {
   if (result.status === 'exported') {
-    return describeExport(result, t);
+    return formatExportResult(result, t);
   }
   if (result.status === 'imported') {
-    return describeImport(result, t);
+    return formatImportResult(result, t);
   }
   const message = t(FAILURE_KEYS[result.status], {
     noteNumber: result.noteNumber,
@@ -62,7 +62,7 @@ function describeResult(result, t) {
 
 export function BackupResult({result}) {
   const {t} = useTranslation();
-  const {hasFailure, lines} = describeResult(result, t);
+  const {hasFailure, lines} = formatResult(result, t);
 
   return (
     <CellBanner

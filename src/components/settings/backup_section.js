@@ -14,9 +14,9 @@ export const BackupSection = observer(function BackupSection() {
   const {t} = useTranslation();
   const [result, setResult] = useState(null);
 
-  async function showResultOf(runOperation) {
+  async function runOperation(startOperation) {
     setResult(null);
-    const nextResult = await runOperation();
+    const nextResult = await startOperation();
     if (nextResult.status !== 'cancelled') {
       setResult(nextResult);
     }
@@ -38,14 +38,14 @@ export const BackupSection = observer(function BackupSection() {
       <Cell
         icon={FileUp}
         label={t('backup.export')}
-        onPress={() => showResultOf(backup.exportBackup)}
+        onPress={() => runOperation(backup.exportBackup)}
         {...getStateProps('export')}
       />
       <>
         <Cell
           icon={FileDown}
           label={t('backup.import')}
-          onPress={() => showResultOf(backup.importBackup)}
+          onPress={() => runOperation(backup.importBackup)}
           {...getStateProps('import')}
         />
         {result && <BackupResult result={result} />}

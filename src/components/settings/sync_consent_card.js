@@ -12,9 +12,9 @@ import {useStore} from '../hooks/use_store';
 
 /** Not a dialog: dismissing one by accident would count as an answer. */
 export const SyncConsentCard = observer(function SyncConsentCard() {
-  const {t} = useTranslation();
-  const colors = useColors();
   const {account, sync} = useStore();
+  const colors = useColors();
+  const {t} = useTranslation();
   const count = sync.localOnlyCount;
 
   return (

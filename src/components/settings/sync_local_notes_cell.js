@@ -8,9 +8,9 @@ import {useStore} from '../hooks/use_store';
 
 /** Lets the user upload the notes that they chose to keep on this device. */
 export const SyncLocalNotesCell = observer(function SyncLocalNotesCell() {
-  const {t} = useTranslation();
-  const {dialog} = useServices();
   const {account, sync} = useStore();
+  const {dialog} = useServices();
+  const {t} = useTranslation();
   const count = sync.localOnlyCount;
 
   async function confirmUpload() {

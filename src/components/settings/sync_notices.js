@@ -11,9 +11,9 @@ import {useStore} from '../hooks/use_store';
 import {SyncConsentCard} from './sync_consent_card';
 
 export const SyncNotices = observer(function SyncNotices() {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const {account, sync} = useStore();
+  const {t} = useTranslation();
 
   return (
     <>

@@ -12,8 +12,8 @@ function formatProgress({completedCount, totalCount}, t) {
 }
 
 export const SyncNowCell = observer(function SyncNowCell() {
-  const {t} = useTranslation();
   const {sync} = useStore();
+  const {t} = useTranslation();
   const isSyncing = sync.status === 'syncing';
 
   return (

@@ -16,11 +16,11 @@ import {SyncNowCell} from './sync_now_cell';
 import {SyncToggleCell} from './sync_toggle_cell';
 
 export const SyncSection = observer(function SyncSection() {
-  const {t} = useTranslation();
   const navigation = useNavigation();
+  const {account, sync} = useStore();
   const {dialog} = useServices();
   const {formatDateTime} = useDateFormat();
-  const {account, sync} = useStore();
+  const {t} = useTranslation();
   const {isSignedIn} = account;
 
   function getFooter() {

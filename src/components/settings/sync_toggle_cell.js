@@ -12,9 +12,9 @@ import {useStore} from '../hooks/use_store';
 const LOCK_ICON_SIZE = 16;
 
 export const SyncToggleCell = observer(function SyncToggleCell() {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const {account, entitlement, sync} = useStore();
+  const {t} = useTranslation();
 
   function handleChange(isOn) {
     if (account.isSignedIn) {

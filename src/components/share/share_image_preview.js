@@ -8,7 +8,7 @@ import {NoteCard} from '../note/note_card';
 
 const WINDOW_HEIGHT_RATIO = 0.26;
 
-/** Shows, scaled down, the very view that `image` of useShareImage captures. */
+/** Shows, scaled down, the view that `image` of useShareImage captures. */
 export function ShareImagePreview({note, image}) {
   const colors = useColors();
   const {t} = useTranslation();

@@ -14,7 +14,7 @@ import {TrashCell} from '../../components/trash/trash_cell';
 import {useResumeTime} from '../../components/trash/use_resume_time';
 import {getTrashStartTime, TRASH_RETENTION_DAYS} from '../../utils/trash';
 
-function sortNewestFirst(trashedNotes) {
+function sortByDeletionTime(trashedNotes) {
   return [...trashedNotes].sort(
     (first, second) => getTrashStartTime(second) - getTrashStartTime(first),
   );
@@ -37,7 +37,7 @@ export const TrashScreen = observer(function TrashScreen({navigation}) {
       <WriteErrorBanner />
       {hasNotes ? (
         <NoteList
-          notes={sortNewestFirst(trashedNotes)}
+          notes={sortByDeletionTime(trashedNotes)}
           caption={retentionText}
           renderItem={({item}) => <TrashCell note={item} now={now} />}
         />
