@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import {getButton, openApp} from '../../test/e2e/support/app';
+import {getButton, openApp, unlockPremium} from '../../test/e2e/support/app';
 import {leaveEditor} from '../../test/e2e/support/editor';
 import {
   addWidget,
@@ -8,7 +8,7 @@ import {
   waitForWidgetImage,
 } from '../../test/e2e/support/home_screen';
 import {waitForLayout} from './support/capture';
-import {test, unlockPremium} from './support/scene';
+import {test} from './support/scene';
 
 const IMAGE_WIDTH = 1600;
 // Half the gap between the workbench's phones.

@@ -1,7 +1,7 @@
 import {expect, test} from '@playwright/test';
 
 import {buildNote} from '../fakes/note_builders';
-import {addNotes, openApp, setDeviceSetting} from './support/app';
+import {addNotes, openApp, unlockPremium} from './support/app';
 
 const MIN_TARGET_SIZE = 44;
 const CONTROL_ROLES = [
@@ -68,7 +68,7 @@ for (const screen of SCREENS) {
     page,
   }) => {
     await openApp(page);
-    await setDeviceSetting(page, 'purchaseState', 'purchased');
+    await unlockPremium(page);
     await addNotes(page, [
       buildNote({title: 'Dentist'}),
       buildNote({title: 'Receipt', deletedAt: Date.now()}),

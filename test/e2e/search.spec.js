@@ -4,6 +4,7 @@ import {buildNote} from '../fakes/note_builders';
 import {buildArrangedNotes} from '../support/board_notes';
 import {getButton} from './support/app';
 import {openBoard} from './support/board';
+import {createInputMethod} from './support/editor';
 
 async function openSearch(page, notes) {
   await openBoard(page, notes);
@@ -15,18 +16,14 @@ test('a note is found at every step of a Hangul composition', async ({
   page,
 }) => {
   await openSearch(page, [buildNote({title: '딸기 우유'})]);
-  const session = await page.context().newCDPSession(page);
+  const {composeText} = await createInputMethod(page);
 
   for (const [text, expectedMatch] of [
     ['ㅇ', '우'],
     ['우', '우'],
     ['웅', '우유'],
   ]) {
-    await session.send('Input.imeSetComposition', {
-      text,
-      selectionStart: 1,
-      selectionEnd: 1,
-    });
+    await composeText(text);
 
     await expect(page.getByTestId('search-match')).toHaveText(expectedMatch);
   }

@@ -1,13 +1,12 @@
 import {expect, test} from '@playwright/test';
 
-import {getButton, openApp} from './support/app';
+import {getButton, openSettings} from './support/app';
 
 test.use({viewport: {width: 820, height: 1180}});
 
 test('an open sheet stays on screen when a tablet rotates', async ({page}) => {
   const lastOption = page.getByRole('radio').last();
-  await openApp(page);
-  await getButton(page, 'Settings').click();
+  await openSettings(page);
   await getButton(page, /^Language/).click();
   await expect(lastOption).toBeInViewport({ratio: 1});
 

@@ -5,7 +5,13 @@ import {
   createCredentials,
   startTestServer,
 } from '../server/support/test_server';
-import {addNotes, getButton, openApp, setDeviceSetting} from './support/app';
+import {
+  addNotes,
+  getButton,
+  openApp,
+  setDeviceSetting,
+  unlockPremium,
+} from './support/app';
 import {focusBodyEnd, leaveEditor, openNoteById} from './support/editor';
 
 const NOTE = buildNote({title: 'Shop', body: buildParagraphs(['milk'])});
@@ -18,7 +24,7 @@ async function openSignIn(browser) {
   const context = await browser.newContext();
   const page = await context.newPage();
   await openApp(page);
-  await setDeviceSetting(page, 'purchaseState', 'purchased');
+  await unlockPremium(page);
   await getButton(page, 'Settings').click();
   await page.getByRole('switch', {name: 'Sync notes'}).click();
   return page;

@@ -1,33 +1,30 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {SheetManager} from 'react-native-actions-sheet';
 
 import {SHEET_IDS} from '../../src/components/sheets/sheet_ids';
 import {renderApp} from '../support/render_app';
-import {
-  buildGroceryNote,
-  createBoundWidgetStorage,
-  NOTE_ID,
-  readManifest,
-} from '../support/widget_support';
+import {advanceTime, pressByRole} from '../support/screen_actions';
+import {buildShoppingNote, NOTE_ID} from '../support/shopping_note';
+import {createBoundWidgetStorage, readManifest} from '../support/widget_files';
 
 // Covers the sheet animations, and captures that no card layout completes.
 const SETTLE_DELAY_MS = 20000;
 
 beforeEach(() => jest.useFakeTimers());
 
-async function pressElement(role, name) {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await act(() => jest.advanceTimersByTimeAsync(SETTLE_DELAY_MS));
-  await act(() => jest.advanceTimersByTimeAsync(SETTLE_DELAY_MS));
+async function pressSheetControl(role, name) {
+  await pressByRole(role, name);
+  await advanceTime(SETTLE_DELAY_MS);
+  await advanceTime(SETTLE_DELAY_MS);
 }
 
 async function addToHomeScreen(capabilities, bindings = []) {
   const widgetStorage = createBoundWidgetStorage(bindings, capabilities);
-  await renderApp({notes: [buildGroceryNote()], widgetStorage});
+  await renderApp({notes: [buildShoppingNote()], widgetStorage});
   await act(async () => {
     SheetManager.show(SHEET_IDS.share, {payload: {noteId: NOTE_ID}});
   });
-  await pressElement('button', 'Add to Home Screen');
+  await pressSheetControl('button', 'Add to Home Screen');
   return widgetStorage;
 }
 
@@ -61,7 +58,7 @@ it.each([
 it('chooses the note for the size selected in the guide', async () => {
   const widgetStorage = await addToHomeScreen({hasSystemPicker: true});
 
-  await pressElement('tab', 'Medium');
+  await pressSheetControl('tab', 'Medium');
 
   expect(readManifest(widgetStorage).chosenNoteIds).toEqual({
     small: null,

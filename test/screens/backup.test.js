@@ -3,8 +3,8 @@ import {act, screen} from '@testing-library/react-native';
 import {createFakeFilePicker} from '../fakes/fake_file_picker';
 import {buildNote} from '../fakes/note_builders';
 import {buildBackup} from '../support/backup_files';
-import {pressButton} from '../support/board_queries';
 import {renderApp} from '../support/render_app';
+import {pressButton} from '../support/screen_actions';
 
 const NOTE = buildNote({title: 'Groceries'});
 const NEW_NOTE = buildNote({title: 'Packing'});
@@ -42,7 +42,7 @@ it.each([
 
 it('says when imported notes are not saved yet', async () => {
   const {storage} = await renderSettings(buildBackup([NEW_NOTE]));
-  storage.writeError = new Error('Disk full');
+  storage.writeError = new Error('ENOSPC');
 
   await pressButton('Import notes');
 

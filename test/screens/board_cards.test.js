@@ -1,13 +1,10 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {HOUR_MS} from '../../src/utils/durations';
 import {buildChecklist, buildNote} from '../fakes/note_builders';
-import {
-  getCardLabels,
-  performCardAction,
-  pressButton,
-} from '../support/board_queries';
+import {getCardLabels, performCardAction} from '../support/board_queries';
 import {renderApp} from '../support/render_app';
+import {pressButton, pressElement} from '../support/screen_actions';
 
 const NOTE = buildNote({title: 'Dentist', x: 100, y: 100});
 
@@ -86,7 +83,7 @@ describe('the size sheet', () => {
     const {store} = await openSizeSheet();
     const option = await screen.findByRole('radio', {name: 'Large'});
 
-    await act(async () => fireEvent.press(option));
+    await pressElement(option);
 
     expect(store.notes.getNote(NOTE.id).cardSize).toBe('L');
   });

@@ -3,12 +3,9 @@ import {getObserverTree} from 'mobx';
 
 import {createFakeStorage} from '../fakes/fake_storage';
 import {buildNote} from '../fakes/note_builders';
-import {
-  getCardLabels,
-  performCardAction,
-  pressButton,
-} from '../support/board_queries';
+import {getCardLabels, performCardAction} from '../support/board_queries';
 import {renderApp} from '../support/render_app';
+import {pressButton} from '../support/screen_actions';
 
 const NOTE = buildNote({title: 'Dentist'});
 const UNREADABLE_MESSAGE =

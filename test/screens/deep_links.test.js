@@ -2,12 +2,9 @@ import {act, screen} from '@testing-library/react-native';
 
 import {createFakeLinks} from '../fakes/fake_links';
 import {buildNote} from '../fakes/note_builders';
-import {
-  enterBodyHtml,
-  pressControl,
-  renderEditor,
-} from '../support/editor_driver';
+import {enterBodyHtml, renderEditor} from '../support/editor_driver';
 import {renderApp} from '../support/render_app';
+import {pressByLabel} from '../support/screen_actions';
 
 function launchFromLink(note) {
   const links = createFakeLinks(`app://note/${note.id}`);
@@ -25,7 +22,7 @@ it('opens the note of a link that arrives before notes load', async () => {
 it('goes back to the Board from a note opened at launch', async () => {
   await launchFromLink(buildNote({title: 'Dentist'}));
 
-  await pressControl('Back');
+  await pressByLabel('Back');
 
   expect(await screen.findByLabelText('Settings')).toBeOnTheScreen();
 });

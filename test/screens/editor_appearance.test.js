@@ -6,12 +6,12 @@ import {Paper} from '../../src/components/paper/paper';
 import {createFakeLocale} from '../fakes/fake_locale';
 import {buildParagraphs} from '../fakes/note_builders';
 import {
-  advanceTime,
   enterBodyHtml,
   getCommandCalls,
   getNativeInput,
   renderEditor,
 } from '../support/editor_driver';
+import {advanceTime} from '../support/screen_actions';
 
 beforeEach(() => jest.useFakeTimers());
 

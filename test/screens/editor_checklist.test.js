@@ -3,7 +3,6 @@ import {Platform} from 'react-native';
 
 import {buildChecklist} from '../fakes/note_builders';
 import {
-  advanceTime,
   focusBody,
   getCommandCalls,
   getNativeInput,
@@ -11,6 +10,7 @@ import {
   renderEditor,
 } from '../support/editor_driver';
 import {fakeInputOptions} from '../support/fake_enriched_html';
+import {advanceTime} from '../support/screen_actions';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -2,14 +2,13 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {SheetManager} from 'react-native-actions-sheet';
 
 import {
-  advanceTime,
   composeBodyHtml,
   enterBodyHtml,
   getCommandCalls,
   getNativeInput,
-  pressControl,
   renderEditor,
 } from '../support/editor_driver';
+import {advanceTime, pressByLabel} from '../support/screen_actions';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -32,7 +31,7 @@ describe.each([
   it('toggles its format', async () => {
     await renderEditor();
 
-    await pressControl(label);
+    await pressByLabel(label);
 
     expect(getCommandCalls(commandName)).toEqual([expectedArguments]);
   });
@@ -51,7 +50,7 @@ describe.each([
 it('focuses the body when a format is pressed', async () => {
   await renderEditor({title: 'Shop'});
 
-  await pressControl('Checklist');
+  await pressByLabel('Checklist');
 
   expect(getCommandCalls('focus')).toHaveLength(1);
 });
@@ -80,7 +79,7 @@ it.each([
 ])('changes starred from %s to %s', async (starred, expected) => {
   const {getStoredNote} = await renderEditor({title: 'Shop', starred});
 
-  await pressControl('Star');
+  await pressByLabel('Star');
 
   expect(getStoredNote().starred).toBe(expected);
 });
@@ -106,7 +105,7 @@ describe('sheets', () => {
   ])('%s opens the %s sheet', async (label, sheetId, payload) => {
     const {note} = await renderEditor({title: 'Shop'});
 
-    await pressControl(label);
+    await pressByLabel(label);
 
     expect(showSheet).toHaveBeenLastCalledWith(sheetId, {
       payload: {noteId: note.id, ...payload},
@@ -117,7 +116,7 @@ describe('sheets', () => {
     const {getStoredNote} = await renderEditor();
     await composeBodyHtml('<p>안</p>');
 
-    await pressControl('Share');
+    await pressByLabel('Share');
 
     expect(getStoredNote().plainText).toBe('안');
   });
@@ -125,7 +124,7 @@ describe('sheets', () => {
   it('open with the body blurred', async () => {
     await renderEditor();
 
-    await pressControl('Theme');
+    await pressByLabel('Theme');
 
     expect(getCommandCalls('blur')).toHaveLength(1);
   });

@@ -7,16 +7,15 @@ import {
   buildParagraphs,
 } from '../fakes/note_builders';
 import {
-  advanceTime,
   composeBodyHtml,
   enterBodyHtml,
   focusBody,
   getCommandCalls,
   getNativeInput,
   getShownBody,
-  pressControl,
   renderEditor,
 } from '../support/editor_driver';
+import {advanceTime, pressByLabel} from '../support/screen_actions';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -134,10 +133,10 @@ describe('undo', () => {
     await renderEditor();
     await enterBodyHtml('<p><b>one </b></p>');
     await enterBodyHtml('<p><b>one two</b></p>');
-    await pressControl('Undo');
+    await pressByLabel('Undo');
     await advanceTime(1000);
 
-    await pressControl('Redo');
+    await pressByLabel('Redo');
 
     expect(getShownBody().blocks).toEqual([
       buildParagraph('one two', {bold: true}),
@@ -149,7 +148,7 @@ describe('undo', () => {
     await enterBodyHtml('<p>one </p>');
     await composeBodyHtml('<p>one 안</p>');
 
-    await pressControl('Undo');
+    await pressByLabel('Undo');
 
     expect(getShownBody()).toEqual(buildParagraphs(['one ']));
   });
@@ -158,7 +157,7 @@ describe('undo', () => {
     await renderEditor({body: buildParagraphs(['one three'])});
     await enterBodyHtml('<p>one, three</p>');
 
-    await pressControl('Undo');
+    await pressByLabel('Undo');
 
     expect(getCommandCalls('setSelection')).toEqual([[3, 3]]);
   });
@@ -167,7 +166,7 @@ describe('undo', () => {
     await renderEditor({title: 'Shop'});
     fireEvent.changeText(screen.getByLabelText('Title'), 'Shopping');
 
-    await pressControl('Undo');
+    await pressByLabel('Undo');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Shop');
   });

@@ -3,15 +3,18 @@ import {BackHandler} from 'react-native';
 
 import {buildNote, buildParagraphs} from '../fakes/note_builders';
 import {
-  advanceTime,
   composeBodyHtml,
   enterBodyHtml,
   getNativeInput,
   getShownBody,
   layOutEditor,
-  pressControl,
   renderEditor,
 } from '../support/editor_driver';
+import {
+  advanceTime,
+  pressByLabel,
+  pressByText,
+} from '../support/screen_actions';
 
 const OTHER_NOTE = buildNote({body: buildParagraphs(['Other'])});
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
@@ -40,7 +43,7 @@ function openOtherNote({links}) {
 }
 
 describe.each([
-  ['the Back button', () => pressControl('Back')],
+  ['the Back button', () => pressByLabel('Back')],
   ['the system Back', pressSystemBack],
   ['the back swipe', swipeBack],
   ['a link to another note', openOtherNote],
@@ -94,7 +97,7 @@ it('leaves even when the input does not answer', async () => {
   await renderEditor({title: 'Shop'});
   getNativeInput().isResponsive = false;
 
-  await pressControl('Back');
+  await pressByLabel('Back');
   await advanceTime(1000);
 
   expect(screen.queryByTestId('editor-viewport')).toBeNull();
@@ -105,16 +108,16 @@ describe('Delete', () => {
     const {store} = await renderEditor();
     await composeBodyHtml('<p>안</p>');
 
-    await pressControl('Delete');
+    await pressByLabel('Delete');
 
     expect(store.notes.trashedNotes).toMatchObject([{plainText: '안'}]);
   });
 
   it('can be undone', async () => {
     const {getStoredNote} = await renderEditor({title: 'Shop'});
-    await pressControl('Delete');
+    await pressByLabel('Delete');
 
-    await act(async () => fireEvent.press(screen.getByText('Undo')));
+    await pressByText('Undo');
 
     expect(getStoredNote().deletedAt).toBeNull();
   });
@@ -122,7 +125,7 @@ describe('Delete', () => {
   it('offers no undo for an empty note', async () => {
     await renderEditor();
 
-    await pressControl('Delete');
+    await pressByLabel('Delete');
 
     expect(screen.queryByText('Undo')).toBeNull();
   });
@@ -132,7 +135,7 @@ it('says that an erased note is in the Trash', async () => {
   await renderEditor({body: buildParagraphs(['milk'])});
   await enterBodyHtml('');
 
-  await pressControl('Back');
+  await pressByLabel('Back');
 
   expect(screen.getByText('Note moved to Trash')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {renderApp} from '../support/render_app';
+import {pressByText} from '../support/screen_actions';
 
 async function renderCrashingApp() {
   // React logs each error that a boundary catches.
@@ -21,7 +22,7 @@ it('returns to the Board on retry', async () => {
   const {AdBanner} = await renderCrashingApp();
   AdBanner.mockReturnValue(null);
 
-  await userEvent.press(screen.getByText('Try again'));
+  await pressByText('Try again');
 
   expect(screen.getByText('No notes yet')).toBeOnTheScreen();
 });

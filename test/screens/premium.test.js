@@ -1,8 +1,8 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {createFakeBilling} from '../fakes/fake_billing';
-import {pressControl} from '../support/editor_driver';
 import {renderApp} from '../support/render_app';
+import {pressByLabel, pressByText} from '../support/screen_actions';
 
 const waitForever = () => new Promise(() => {});
 
@@ -14,7 +14,7 @@ async function renderPremium(billingOverrides) {
 
 async function renderSettings(billingOverrides) {
   const app = await renderApp({billing: createFakeBilling(billingOverrides)});
-  await pressControl('Settings');
+  await pressByLabel('Settings');
   return app;
 }
 
@@ -35,7 +35,7 @@ describe('the Premium screen', () => {
     const {billing} = await renderPremium({isAvailable: false});
     billing.isAvailable = true;
 
-    await pressControl('Try again');
+    await pressByLabel('Try again');
 
     expect(screen.getByLabelText('Buy for $4.99')).toBeEnabled();
   });
@@ -43,7 +43,7 @@ describe('the Premium screen', () => {
   it('shows that a purchase is in progress', async () => {
     await renderPremium({buy: waitForever});
 
-    await pressControl('Buy for $4.99');
+    await pressByLabel('Buy for $4.99');
 
     expect(screen.getByLabelText('Waiting for the store…')).toBeBusy();
   });
@@ -55,7 +55,7 @@ describe('the Premium screen', () => {
   ])('reports a %s purchase', async (purchaseOutcome, message) => {
     await renderPremium({purchaseOutcome});
 
-    await pressControl('Buy for $4.99');
+    await pressByLabel('Buy for $4.99');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
@@ -63,7 +63,7 @@ describe('the Premium screen', () => {
   it('says nothing about a cancelled purchase', async () => {
     await renderPremium({purchaseOutcome: 'cancelled'});
 
-    await pressControl('Buy for $4.99');
+    await pressByLabel('Buy for $4.99');
 
     expect(screen.queryByText(/The store|pending|Unlocked/)).toBeNull();
   });
@@ -72,7 +72,7 @@ describe('the Premium screen', () => {
     const {appState} = await renderPremium({
       buy: async () => ({state: 'pending'}),
     });
-    await pressControl('Buy for $4.99');
+    await pressByLabel('Buy for $4.99');
 
     await act(() => appState.setActive(true));
 
@@ -81,7 +81,7 @@ describe('the Premium screen', () => {
 
   it('unlocks when a pending purchase completes', async () => {
     const {billing} = await renderPremium({purchaseOutcome: 'pending'});
-    await pressControl('Buy for $4.99');
+    await pressByLabel('Buy for $4.99');
 
     await act(() => billing.setPurchaseState('purchased'));
 
@@ -97,7 +97,7 @@ describe('the Premium screen', () => {
   it('says when there is nothing to restore', async () => {
     await renderPremium();
 
-    await pressControl('Restore purchase');
+    await pressByLabel('Restore purchase');
 
     expect(screen.getByText(/No purchase found/)).toBeOnTheScreen();
   });
@@ -121,9 +121,7 @@ describe('Settings', () => {
   ])('answers the restore result %s with %j', async (state, messages) => {
     const {toast} = await renderSettings({restore: async () => ({state})});
 
-    await act(async () =>
-      fireEvent.press(screen.getByText('Restore purchase')),
-    );
+    await pressByText('Restore purchase');
 
     expect(toast.messages).toEqual(messages);
   });

@@ -2,8 +2,8 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {buildNote, buildParagraphs} from '../fakes/note_builders';
 import {buildArrangedNotes} from '../support/board_notes';
-import {pressButton} from '../support/board_queries';
 import {renderApp} from '../support/render_app';
+import {pressButton} from '../support/screen_actions';
 
 const NOTES = [
   buildNote({title: 'Café list', updatedAt: 1}),

@@ -1,11 +1,16 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {renderApp} from '../support/render_app';
+import {
+  pressByLabel,
+  pressByText,
+  pressElement,
+} from '../support/screen_actions';
 
 async function openSetting(label) {
   const app = await renderApp();
-  await userEvent.press(screen.getByLabelText('Settings'));
-  await userEvent.press(screen.getByText(label));
+  await pressByLabel('Settings');
+  await pressByText(label);
   return app;
 }
 
@@ -14,7 +19,7 @@ beforeEach(() => jest.useFakeTimers());
 it('applies a language at once', async () => {
   await openSetting('Language');
 
-  await userEvent.press(await screen.findByText('한국어'));
+  await pressElement(await screen.findByText('한국어'));
 
   expect(screen.getByText('기본 테마')).toBeOnTheScreen();
 });
@@ -22,7 +27,7 @@ it('applies a language at once', async () => {
 it('gives new notes the chosen default theme', async () => {
   const {store} = await openSetting('Default theme');
 
-  await userEvent.press(await screen.findByLabelText('Kraft'));
+  await pressElement(await screen.findByLabelText('Kraft'));
 
   expect(store.settings.defaultTheme.id).toBe('kraft');
 });
@@ -30,16 +35,16 @@ it('gives new notes the chosen default theme', async () => {
 it('refuses a locked default theme', async () => {
   const {store} = await openSetting('Default theme');
 
-  await userEvent.press(await screen.findByLabelText('Hanji, Locked'));
+  await pressElement(await screen.findByLabelText('Hanji, Locked'));
 
   expect(store.settings.defaultThemeId).toBe('classic');
 });
 
 it('reports a setting that could not be stored', async () => {
   const {storage, toast} = await openSetting('Default theme');
-  storage.writeError = new Error('disk full');
+  storage.writeError = new Error('ENOSPC');
 
-  await userEvent.press(await screen.findByLabelText('Kraft'));
+  await pressElement(await screen.findByLabelText('Kraft'));
 
   expect(toast.messages).toEqual([expect.stringContaining('aren’t saved')]);
 });
@@ -47,7 +52,7 @@ it('reports a setting that could not be stored', async () => {
 it('shows the licence of the fonts', async () => {
   await openSetting('Licences');
 
-  await userEvent.press(screen.getByText('OFL-1.1'));
+  await pressByText('OFL-1.1');
 
   expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
 });

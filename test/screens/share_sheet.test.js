@@ -1,18 +1,19 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {buildChecklist} from '../fakes/note_builders';
-import {pressControl, renderEditor} from '../support/editor_driver';
+import {renderEditor} from '../support/editor_driver';
+import {pressByLabel, pressByText} from '../support/screen_actions';
 
 const SHARED_TEXT = 'Groceries\n☑ milk\n☐ eggs';
 
 async function openShareSheet() {
-  const editor = await renderEditor({
+  const app = await renderEditor({
     title: 'Groceries',
     body: buildChecklist(['milk', 'eggs'], ['milk']),
   });
-  await pressControl('Share');
+  await pressByLabel('Share');
   await screen.findByText('Send text');
-  return editor;
+  return app;
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -20,7 +21,7 @@ beforeEach(() => jest.useFakeTimers());
 it('sends text with its checked states', async () => {
   const {sharing} = await openShareSheet();
 
-  await userEvent.press(screen.getByText('Send text'));
+  await pressByText('Send text');
 
   expect(sharing.sharedItems).toEqual([{text: SHARED_TEXT}]);
 });
@@ -28,7 +29,7 @@ it('sends text with its checked states', async () => {
 it('copies text with its checked states', async () => {
   const {clipboard} = await openShareSheet();
 
-  await userEvent.press(screen.getByText('Copy text'));
+  await pressByText('Copy text');
 
   expect(clipboard.copiedTexts).toEqual([SHARED_TEXT]);
 });
@@ -36,7 +37,7 @@ it('copies text with its checked states', async () => {
 it('confirms a copy with a toast', async () => {
   const {toast} = await openShareSheet();
 
-  await userEvent.press(screen.getByText('Copy text'));
+  await pressByText('Copy text');
 
   await waitFor(() => expect(toast.messages).toEqual(['Text copied']));
 });
@@ -45,7 +46,7 @@ it('shows no error after a cancelled share', async () => {
   const {sharing} = await openShareSheet();
   sharing.result = 'cancelled';
 
-  await userEvent.press(screen.getByText('Send text'));
+  await pressByText('Send text');
 
   expect(screen.queryByText(/Couldn’t share/)).toBeNull();
 });
@@ -54,7 +55,7 @@ it('explains a failed share', async () => {
   const {sharing} = await openShareSheet();
   sharing.error = new Error('no activity');
 
-  await userEvent.press(screen.getByText('Send text'));
+  await pressByText('Send text');
 
   expect(screen.getByText(/Couldn’t share/)).toBeOnTheScreen();
 });

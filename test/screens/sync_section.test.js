@@ -1,35 +1,32 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {createFakeBilling} from '../fakes/fake_billing';
 import {buildNote} from '../fakes/note_builders';
+import {OTHER_CREDENTIALS} from '../support/credentials';
 import {renderApp} from '../support/render_app';
+import {pressButton, pressByRole} from '../support/screen_actions';
+import {buildShoppingNote} from '../support/shopping_note';
 import {
   appendBlock,
-  buildShoppingNote,
   getStoredTitles,
-  OTHER_CREDENTIALS,
   signUp,
   syncDevices,
 } from '../support/sync_devices';
 
 let device;
 
-function pressControl(name, role = 'button') {
-  return act(async () => fireEvent.press(screen.getByRole(role, {name})));
-}
-
 async function openSettings(purchaseState) {
   device = await renderApp({
     billing: createFakeBilling({purchaseState}),
     notes: [buildShoppingNote()],
   });
-  await pressControl('Settings');
+  await pressButton('Settings');
 }
 
 it('opens Premium from the locked row', async () => {
   await openSettings('none');
 
-  await pressControl(/Sync notes/);
+  await pressButton(/Sync notes/);
 
   expect(screen.getByRole('button', {name: 'Buy for $4.99'})).toBeOnTheScreen();
 });
@@ -37,7 +34,7 @@ it('opens Premium from the locked row', async () => {
 it('opens the sign-in form from the toggle', async () => {
   await openSettings('purchased');
 
-  await pressControl('Sync notes', 'switch');
+  await pressByRole('switch', 'Sync notes');
 
   expect(screen.getByText('Forgot password?')).toBeOnTheScreen();
 });
@@ -48,12 +45,12 @@ describe('when signed in', () => {
     await act(() => signUp(device));
   });
 
-  it.each(['x@example.com', /^Last synced \w+ at \d/])('shows %s', text => {
+  it.each(['owner@example.com', /^Last synced \w+ at \d/])('shows %s', text => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   it('turns sync off with the toggle', async () => {
-    await pressControl('Sync notes', 'switch');
+    await pressByRole('switch', 'Sync notes');
 
     expect(screen.getByRole('switch', {name: 'Sync notes'})).not.toBeChecked();
   });
@@ -61,7 +58,7 @@ describe('when signed in', () => {
   it('shows that a failed Sync now is retried', async () => {
     device.syncApi.failureStatus = 503;
 
-    await pressControl('Sync now');
+    await pressButton('Sync now');
 
     expect(screen.getByText('Sync paused — retrying')).toBeOnTheScreen();
   });
@@ -88,7 +85,7 @@ describe('when signed in', () => {
       ]),
     );
 
-    await pressControl('Sync now');
+    await pressButton('Sync now');
 
     expect(screen.getByText(/^1 note couldn’t be synced/)).toBeOnTheScreen();
   });
@@ -97,7 +94,7 @@ describe('when signed in', () => {
     device.syncApi.server.revokeTokens();
     await act(() => syncDevices(device));
 
-    await pressControl('Sign in');
+    await pressButton('Sign in');
 
     expect(screen.getByText('Forgot password?')).toBeOnTheScreen();
   });
@@ -110,7 +107,7 @@ describe('when signed in', () => {
     async (isConfirmed, expected) => {
       device.dialog.isConfirmed = isConfirmed;
 
-      await pressControl('Sign out');
+      await pressButton('Sign out');
 
       expect(device.store.account.isSignedIn).toBe(expected);
     },
@@ -120,7 +117,7 @@ describe('when signed in', () => {
     await act(async () => device.network.setOnline(false));
     await act(async () => appendBlock(device, 'tea'));
 
-    await pressControl('Sign out');
+    await pressButton('Sign out');
 
     expect(device.dialog.requests[0].message).toContain(
       'haven’t reached your account',
@@ -130,7 +127,7 @@ describe('when signed in', () => {
   it('opens Delete account after Premium is lost', async () => {
     await act(() => device.billing.setPurchaseState('none'));
 
-    await pressControl('Delete account');
+    await pressButton('Delete account');
 
     expect(screen.getByLabelText('Password')).toBeOnTheScreen();
   });
@@ -148,7 +145,7 @@ describe('when signed in', () => {
     });
 
     it('uploads after consent', async () => {
-      await pressControl('Upload');
+      await pressButton('Upload');
 
       expect(await getStoredTitles(device, OTHER_CREDENTIALS)).toEqual([
         'Shop',
@@ -156,15 +153,15 @@ describe('when signed in', () => {
     });
 
     it('shows the notes that a refusal left unsynced', async () => {
-      await pressControl('Keep on this device only');
+      await pressButton('Keep on this device only');
 
       expect(screen.getByText('1 note isn’t synced')).toBeOnTheScreen();
     });
 
     it('lets the user reverse a refusal', async () => {
-      await pressControl('Keep on this device only');
+      await pressButton('Keep on this device only');
 
-      await pressControl(/Only on this device/);
+      await pressButton(/Only on this device/);
 
       expect(await getStoredTitles(device, OTHER_CREDENTIALS)).toEqual([
         'Shop',

@@ -1,14 +1,15 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {createFakeBilling} from '../fakes/fake_billing';
-import {pressControl, renderEditor} from '../support/editor_driver';
+import {renderEditor} from '../support/editor_driver';
+import {pressByLabel} from '../support/screen_actions';
 
 async function openSheet(buttonLabel, purchaseState = 'none') {
   const billing = createFakeBilling({purchaseState});
-  const editor = await renderEditor({title: 'Saturday'}, {billing});
-  await pressControl(buttonLabel);
+  const app = await renderEditor({title: 'Saturday'}, {billing});
+  await pressByLabel(buttonLabel);
   await screen.findByText('Theme & Style');
-  return editor;
+  return app;
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -16,7 +17,7 @@ beforeEach(() => jest.useFakeTimers());
 it('applies a theme with its default colour', async () => {
   const {getStoredNote} = await openSheet('Theme');
 
-  await pressControl('Kraft');
+  await pressByLabel('Kraft');
 
   expect(getStoredNote()).toMatchObject({
     themeId: 'kraft',
@@ -32,7 +33,7 @@ it.each([
 ])('applies the option %s', async (label, expected) => {
   const {getStoredNote} = await openSheet('Style');
 
-  await pressControl(label);
+  await pressByLabel(label);
 
   expect(getStoredNote()).toMatchObject(expected);
 });
@@ -54,7 +55,7 @@ describe.each([
   it('opens Premium for a free user', async () => {
     await openSheet(buttonLabel);
 
-    await pressControl(`${optionLabel}, Locked`);
+    await pressByLabel(`${optionLabel}, Locked`);
 
     expect(await screen.findByText('Paperpin Premium')).toBeOnTheScreen();
   });
@@ -62,7 +63,7 @@ describe.each([
   it('leaves the note of a free user unchanged', async () => {
     const {getStoredNote} = await openSheet(buttonLabel);
 
-    await pressControl(`${optionLabel}, Locked`);
+    await pressByLabel(`${optionLabel}, Locked`);
     await screen.findByText('Paperpin Premium');
 
     expect(getStoredNote()).toMatchObject({
@@ -74,7 +75,7 @@ describe.each([
   it('can be chosen with Premium', async () => {
     await openSheet(buttonLabel, 'purchased');
 
-    await pressControl(optionLabel);
+    await pressByLabel(optionLabel);
 
     expect(screen.getByLabelText(optionLabel)).toBeChecked();
   });

@@ -2,8 +2,9 @@ import {screen} from '@testing-library/react-native';
 
 import {DAY_MS} from '../../src/utils/durations';
 import {buildNote} from '../fakes/note_builders';
-import {getCardLabels, pressButton} from '../support/board_queries';
+import {getCardLabels} from '../support/board_queries';
 import {renderApp} from '../support/render_app';
+import {pressButton} from '../support/screen_actions';
 
 function buildTrashedNote(ageDays, fields) {
   return buildNote({
@@ -56,7 +57,7 @@ it('restores a note to the Board', async () => {
 
 it('reports a restore that could not be saved', async () => {
   const {storage} = await openTrash([buildTrashedNote(1)]);
-  storage.writeError = new Error('Disk full');
+  storage.writeError = new Error('ENOSPC');
 
   await pressButton('Restore');
 

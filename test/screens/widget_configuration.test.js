@@ -6,11 +6,12 @@ import {buildNote} from '../fakes/note_builders';
 import {completeCardLayout} from '../support/card_layout';
 import {createTestServices, trackTestStore} from '../support/create_test_store';
 import {
-  buildGroceryNote,
-  createBoundWidgetStorage,
-  NOTE_ID,
-  readNoteFile,
-} from '../support/widget_support';
+  advanceTime,
+  pressButton,
+  pressElement,
+} from '../support/screen_actions';
+import {buildShoppingNote, NOTE_ID} from '../support/shopping_note';
+import {createBoundWidgetStorage, readNoteFile} from '../support/widget_files';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -21,7 +22,7 @@ async function renderConfiguration({
   ...options
 } = {}) {
   const services = await createTestServices({
-    notes: [buildGroceryNote(), buildNote({title: 'Dentist'})],
+    notes: [buildShoppingNote(), buildNote({title: 'Dentist'})],
     widgetStorage: createBoundWidgetStorage(bindings),
     ...options,
   });
@@ -36,19 +37,14 @@ async function renderConfiguration({
   return services;
 }
 
-function pressButton(name) {
-  return act(async () => {
-    fireEvent.press(screen.getAllByRole('button', {name})[0]);
-  });
-}
-
 async function completeCapture() {
   completeCardLayout();
-  await act(() => jest.advanceTimersByTimeAsync(20));
+  await advanceTime(20);
 }
 
-async function selectGroceries() {
-  await pressButton('Groceries');
+async function selectShoppingNote() {
+  const [card] = screen.getAllByRole('button', {name: 'Shop'});
+  await pressElement(card);
   await completeCapture();
   await completeCapture();
 }
@@ -56,7 +52,7 @@ async function selectGroceries() {
 it('binds the widget to the tapped note', async () => {
   const {widgetStorage} = await renderConfiguration();
 
-  await selectGroceries();
+  await selectShoppingNote();
 
   expect(widgetStorage.configurationResult).toEqual({
     widgetId: '7',
@@ -67,7 +63,7 @@ it('binds the widget to the tapped note', async () => {
 it('captures the note at the size of the widget', async () => {
   const {widgetStorage} = await renderConfiguration();
 
-  await selectGroceries();
+  await selectShoppingNote();
 
   expect(readNoteFile(widgetStorage).images).toMatchObject([
     {width: 200, height: 180, blockRects: [{blockIndex: 0}, {blockIndex: 1}]},
@@ -77,7 +73,7 @@ it('captures the note at the size of the widget', async () => {
 it('captures each image once with two React roots', async () => {
   const {imageCapture} = await renderConfiguration({rootCount: 2});
 
-  await selectGroceries();
+  await selectShoppingNote();
 
   expect(imageCapture.requests).toHaveLength(2);
 });
@@ -85,7 +81,7 @@ it('captures each image once with two React roots', async () => {
 it('hides the card being captured from screen readers', async () => {
   await renderConfiguration();
 
-  await pressButton('Groceries');
+  await pressButton('Shop');
 
   expect(
     screen.getByTestId('widget-capture-host', {includeHiddenElements: true}),
@@ -96,7 +92,7 @@ it('binds the widget even when the capture fails', async () => {
   const {imageCapture, widgetStorage} = await renderConfiguration();
   imageCapture.error = new Error('No view');
 
-  await selectGroceries();
+  await selectShoppingNote();
 
   expect(widgetStorage.configurationResult.noteId).toBe(NOTE_ID);
 });

@@ -2,8 +2,7 @@ import {createFakeStorage} from '../fakes/fake_storage';
 import {buildNote} from '../fakes/note_builders';
 import fixture from '../fixtures/account_v1.json';
 import {createTestStore, restartTestStore} from '../support/create_test_store';
-
-const CREDENTIALS = {email: 'owner@example.com', password: 'first password'};
+import {CREDENTIALS} from '../support/credentials';
 
 async function createSignedInStore(options) {
   const app = await createTestStore(options);

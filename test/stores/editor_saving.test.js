@@ -1,11 +1,8 @@
 import {buildNote, buildParagraphs} from '../fakes/note_builders';
 import {createTestStore, restartTestStore} from '../support/create_test_store';
 import {createEditorStore} from '../support/editor_store';
-import {
-  createSyncedDevice,
-  NOTE_ID,
-  syncDevices,
-} from '../support/sync_devices';
+import {NOTE_ID} from '../support/shopping_note';
+import {createSyncedDevice, syncDevices} from '../support/sync_devices';
 
 beforeEach(() => jest.useFakeTimers());
 

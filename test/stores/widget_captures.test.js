@@ -1,12 +1,11 @@
 import {buildChecklist, buildParagraphs} from '../fakes/note_builders';
+import {buildShoppingNote, NOTE_ID} from '../support/shopping_note';
 import {
-  buildGroceryNote,
   createBoundWidgetStorage,
-  createWidgetTestStore,
-  NOTE_ID,
   readNoteFile,
   writeBindings,
-} from '../support/widget_support';
+} from '../support/widget_files';
+import {createWidgetTestStore} from '../support/widget_store';
 
 const ALL_SIZES = ['158x158', '338x158', '338x354'];
 
@@ -118,7 +117,7 @@ describe('scheduling', () => {
   });
 
   it('captures one image per size for a note without a checklist', async () => {
-    const notes = [buildGroceryNote({body: buildParagraphs(['milk'])})];
+    const notes = [buildShoppingNote({body: buildParagraphs(['milk'])})];
     const {store, imageCapture} = await createWidgetTestStore({notes});
 
     await store.widgets.flushSnapshots();

@@ -3,13 +3,12 @@ import {createRootStore} from '../../src/components/app/app_store';
 import {buildChecklist} from '../fakes/note_builders';
 import {getCheckedStates} from '../support/checked_states';
 import {createTestServices, trackTestStore} from '../support/create_test_store';
+import {buildShoppingNote, NOTE_ID} from '../support/shopping_note';
+import {writeToggle} from '../support/widget_files';
 import {
-  buildGroceryNote,
   createWidgetTestStore,
-  NOTE_ID,
   restartWidgetTestStore,
-  writeToggle,
-} from '../support/widget_support';
+} from '../support/widget_store';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -28,7 +27,7 @@ describe('merging toggles', () => {
   });
 
   it('checks the block before the bindings have loaded', async () => {
-    const services = await createTestServices({notes: [buildGroceryNote()]});
+    const services = await createTestServices({notes: [buildShoppingNote()]});
     writeToggle(services.widgetStorage);
     const store = createRootStore(services);
     trackTestStore(store);

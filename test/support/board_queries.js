@@ -12,8 +12,3 @@ export function performCardAction(cardLabel, actionName) {
     fireEvent(card, 'accessibilityAction', {nativeEvent: {actionName}}),
   );
 }
-
-export function pressButton(name) {
-  const button = screen.getByRole('button', {name});
-  return act(async () => fireEvent.press(button));
-}

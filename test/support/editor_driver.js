@@ -60,14 +60,3 @@ export async function composeBodyHtml(blocksHtml) {
     getNativeInput().composeHtml(`<html>${blocksHtml}</html>`),
   );
 }
-
-export function pressControl(label) {
-  return act(async () => {
-    fireEvent.press(screen.getByLabelText(label));
-  });
-}
-
-/** Needs Jest's fake timers. */
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}

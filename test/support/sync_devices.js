@@ -2,25 +2,12 @@ import {createFakeBilling} from '../fakes/fake_billing';
 import {createFakeStorage} from '../fakes/fake_storage';
 import {createFakeSyncApi} from '../fakes/fake_sync_api';
 import {createFakeSyncServer} from '../fakes/fake_sync_server';
-import {
-  buildCheckBlock,
-  buildChecklist,
-  buildNote,
-} from '../fakes/note_builders';
+import {buildCheckBlock} from '../fakes/note_builders';
 import {createTestStore} from './create_test_store';
+import {CREDENTIALS} from './credentials';
+import {buildShoppingNote, NOTE_ID} from './shopping_note';
 
-export const CREDENTIALS = {email: 'x@example.com', password: 'password-x'};
-export const OTHER_CREDENTIALS = {
-  email: 'y@example.com',
-  password: 'password-y',
-};
 export const START_TIME = Date.UTC(2027, 0, 9, 14, 38);
-export const NOTE_ID = '11111111-1111-4111-8111-111111111111';
-
-export function buildShoppingNote(fields) {
-  const body = buildChecklist(['milk', 'eggs']);
-  return buildNote({id: NOTE_ID, title: 'Shop', body, ...fields});
-}
 
 /** Starts a Premium device that is signed out. */
 export function createDevice({server, ...options} = {}) {

@@ -1,10 +1,10 @@
-import {getButton, setDeviceSetting} from '../../../test/e2e/support/app';
 import {
+  getButton,
   openSettings,
-  stubPendingCall,
-  test,
+  setDeviceSetting,
   unlockPremium,
-} from '../support/scene';
+} from '../../../test/e2e/support/app';
+import {stubPendingCall, test} from '../support/scene';
 
 function fillField(page, label, text) {
   return page.getByRole('textbox', {name: label, exact: true}).fill(text);

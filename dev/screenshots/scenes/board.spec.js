@@ -4,15 +4,11 @@ import {
   openApp,
   restartApp,
   setDeviceSetting,
+  unlockPremium,
 } from '../../../test/e2e/support/app';
 import {getCard, pressCard} from '../../../test/e2e/support/board';
 import {buildNote} from '../../../test/fakes/note_builders';
-import {
-  buildLongNote,
-  stubPendingCall,
-  test,
-  unlockPremium,
-} from '../support/scene';
+import {buildLongNote, stubPendingCall, test} from '../support/scene';
 
 function setStorageItem(page, key, value) {
   return page.evaluate(

@@ -3,8 +3,9 @@ import {
   getButton,
   openApp,
   setDeviceSetting,
+  unlockPremium,
 } from '../../../test/e2e/support/app';
-import {stubPendingCall, test, unlockPremium} from '../support/scene';
+import {stubPendingCall, test} from '../support/scene';
 
 function openPremium(page) {
   return emitDeviceEvent(page, 'openUrl', 'app://premium');

@@ -1,10 +1,9 @@
-import {getButton} from '../../../test/e2e/support/app';
 import {
+  getButton,
   openSettings,
-  stubPendingCall,
-  test,
   unlockPremium,
-} from '../support/scene';
+} from '../../../test/e2e/support/app';
+import {stubPendingCall, test} from '../support/scene';
 
 test.beforeEach(({page}) => openSettings(page, 'samples'));
 

@@ -1,10 +1,12 @@
 import {
   addNotes,
   getButton,
+  openSettings,
   setDeviceSetting,
+  unlockPremium,
 } from '../../../test/e2e/support/app';
 import {buildNote} from '../../../test/fakes/note_builders';
-import {openSettings, test, unlockPremium} from '../support/scene';
+import {test} from '../support/scene';
 
 const NOTES_ROUTE = '**/api/notes*';
 

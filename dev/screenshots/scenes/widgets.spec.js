@@ -2,6 +2,8 @@ import {
   emitDeviceEvent,
   getButton,
   openApp,
+  openSettings,
+  unlockPremium,
 } from '../../../test/e2e/support/app';
 import {
   addWidget,
@@ -9,13 +11,7 @@ import {
   waitForWidgetImage,
 } from '../../../test/e2e/support/home_screen';
 import {captureHomeScreen} from '../support/capture';
-import {
-  openSettings,
-  stubFailingCall,
-  stubPendingCall,
-  test,
-  unlockPremium,
-} from '../support/scene';
+import {stubFailingCall, stubPendingCall, test} from '../support/scene';
 
 function startConfiguration(page) {
   const widget = {widgetId: 'new', width: 158, height: 158};

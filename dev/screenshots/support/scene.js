@@ -1,10 +1,6 @@
 import {test as baseTest} from '@playwright/test';
 
-import {
-  getButton,
-  openApp,
-  setDeviceSetting,
-} from '../../../test/e2e/support/app';
+import {openApp} from '../../../test/e2e/support/app';
 import {buildNote, buildParagraphs} from '../../../test/fakes/note_builders';
 import {createSceneCapture} from './capture';
 
@@ -35,15 +31,6 @@ export function buildLongNote(fields) {
     body: buildParagraphs(Array(120).fill(paragraph)),
     ...fields,
   });
-}
-
-export function unlockPremium(page) {
-  return setDeviceSetting(page, 'purchaseState', 'purchased');
-}
-
-export async function openSettings(page, query) {
-  await openApp(page, query);
-  await getButton(page, 'Settings').click();
 }
 
 /** Opens the sample note whose title is `title` in the Editor. */

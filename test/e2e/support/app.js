@@ -44,3 +44,12 @@ export function emitDeviceEvent(page, type, payload) {
 export function getButton(page, name) {
   return page.getByRole('button', {name, exact: true});
 }
+
+export function unlockPremium(page) {
+  return setDeviceSetting(page, 'purchaseState', 'purchased');
+}
+
+export async function openSettings(page, query) {
+  await openApp(page, query);
+  await getButton(page, 'Settings').click();
+}

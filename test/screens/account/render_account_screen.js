@@ -12,11 +12,7 @@ import {
   createTestServices,
   trackTestStore,
 } from '../../support/create_test_store';
-
-export const CREDENTIALS = {
-  email: 'owner@example.com',
-  password: 'first password',
-};
+import {CREDENTIALS} from '../../support/credentials';
 
 /** Shows `routeNames` above Settings. The account CREDENTIALS exists. */
 export async function renderAccountScreen(routeNames, {isSignedIn} = {}) {
@@ -51,12 +47,6 @@ export function fillFields(valuesByLabel) {
     for (const [label, value] of Object.entries(valuesByLabel)) {
       fireEvent.changeText(screen.getByLabelText(label), value);
     }
-  });
-}
-
-export function pressButton(name) {
-  return act(async () => {
-    fireEvent.press(screen.getByRole('button', {name}));
   });
 }
 

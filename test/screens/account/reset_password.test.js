@@ -1,11 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {
-  CREDENTIALS,
-  fillFields,
-  pressButton,
-  renderAccountScreen,
-} from './render_account_screen';
+import {CREDENTIALS} from '../../support/credentials';
+import {pressButton} from '../../support/screen_actions';
+import {fillFields, renderAccountScreen} from './render_account_screen';
 
 const FULL_WIDTH_DIGITS = '０１２３４５６７８９';
 

@@ -1,9 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {CREDENTIALS} from '../../support/credentials';
+import {pressButton} from '../../support/screen_actions';
 import {
-  CREDENTIALS,
   fillFields,
-  pressButton,
   pressReturnKey,
   renderAccountScreen,
 } from './render_account_screen';

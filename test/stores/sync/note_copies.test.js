@@ -1,6 +1,6 @@
 import {saveConflictedCopies} from '../../../src/stores/sync/note_copies';
 import {createTestStore} from '../../support/create_test_store';
-import {buildShoppingNote} from '../../support/sync_devices';
+import {buildShoppingNote} from '../../support/shopping_note';
 
 describe('saveConflictedCopies', () => {
   const note = buildShoppingNote();

@@ -1,15 +1,14 @@
 import {HOUR_MS} from '../../../src/utils/durations';
 import {buildNotes} from '../../fakes/note_builders';
 import {restartTestStore} from '../../support/create_test_store';
+import {CREDENTIALS, OTHER_CREDENTIALS} from '../../support/credentials';
 import {
   appendBlock,
   createDevice,
   createSyncedDevice,
-  CREDENTIALS,
   getBoardTexts,
   getStoredTitles,
   getUploadedBatches,
-  OTHER_CREDENTIALS,
   runBeforeNextReply,
   signIn,
   signUp,

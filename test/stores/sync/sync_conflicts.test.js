@@ -1,11 +1,11 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../src/utils/durations';
 import {buildChecklist} from '../../fakes/note_builders';
+import {NOTE_ID} from '../../support/shopping_note';
 import {
   appendBlock,
   appendDraftBlock,
   createSyncedPair,
   getBoardTexts,
-  NOTE_ID,
   runBeforeNextReply,
   START_TIME,
   syncDevices,

@@ -1,11 +1,11 @@
 import {DAY_MS, HOUR_MS} from '../../../src/utils/durations';
 import {exportFile, importFile} from '../../support/backup_files';
+import {CREDENTIALS} from '../../support/credentials';
+import {NOTE_ID} from '../../support/shopping_note';
 import {
   appendBlock,
   createSyncedPair,
-  CREDENTIALS,
   getBoardTexts,
-  NOTE_ID,
   START_TIME,
   syncDevices,
   toggleBlock,

@@ -1,11 +1,11 @@
 import {DAY_MS} from '../../../src/utils/durations';
+import {CREDENTIALS} from '../../support/credentials';
+import {NOTE_ID} from '../../support/shopping_note';
 import {
   appendBlock,
   createDevice,
   createSyncedPair,
-  CREDENTIALS,
   getBoardTexts,
-  NOTE_ID,
   signIn,
   START_TIME,
   syncDevices,

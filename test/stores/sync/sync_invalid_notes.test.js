@@ -1,9 +1,9 @@
 import {DAY_MS} from '../../../src/utils/durations';
 import {restartTestStore} from '../../support/create_test_store';
+import {NOTE_ID} from '../../support/shopping_note';
 import {
   createSyncedPair,
   getBoardTexts,
-  NOTE_ID,
   START_TIME,
   syncDevices,
 } from '../../support/sync_devices';

@@ -1,12 +1,11 @@
 import {MINUTE_MS} from '../../../src/utils/durations';
 import {buildChecklist} from '../../fakes/note_builders';
 import {restartTestStore} from '../../support/create_test_store';
+import {buildShoppingNote, NOTE_ID} from '../../support/shopping_note';
 import {
   appendBlock,
-  buildShoppingNote,
   createSyncedPair,
   getBoardTexts,
-  NOTE_ID,
   runBeforeNextReply,
   START_TIME,
   syncDevices,

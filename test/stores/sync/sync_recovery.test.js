@@ -1,5 +1,6 @@
 import {MINUTE_MS} from '../../../src/utils/durations';
 import {restartTestStore} from '../../support/create_test_store';
+import {NOTE_ID} from '../../support/shopping_note';
 import {
   appendBlock,
   createDevice,
@@ -8,7 +9,6 @@ import {
   getBoardTexts,
   getStoredTitles,
   getUploadedBatches,
-  NOTE_ID,
   runBeforeNextReply,
   START_TIME,
   syncDevices,

@@ -1,17 +1,17 @@
 import {getCheckedStates} from '../../support/checked_states';
+import {NOTE_ID} from '../../support/shopping_note';
 import {
   appendBlock,
   createSyncedPair,
-  NOTE_ID,
   syncDevices,
 } from '../../support/sync_devices';
-import {readNoteFile, writeToggle} from '../../support/widget_support';
+import {readNoteFile, writeToggle} from '../../support/widget_files';
 
 beforeEach(() => jest.useFakeTimers());
 
 it('merges a pending widget toggle before uploading', async () => {
   const {deviceA, deviceB} = await createSyncedPair();
-  writeToggle(deviceA.widgetStorage, {noteId: NOTE_ID});
+  writeToggle(deviceA.widgetStorage);
 
   await syncDevices(deviceA, deviceB);
 
@@ -26,6 +26,6 @@ it('publishes a pulled edit to widgets', async () => {
   await syncDevices(deviceA, deviceB);
   await jest.advanceTimersByTimeAsync(0);
 
-  const noteFile = readNoteFile(deviceB.widgetStorage, NOTE_ID);
+  const noteFile = readNoteFile(deviceB.widgetStorage);
   expect(JSON.stringify(noteFile)).toContain('"tea"');
 });

@@ -6,10 +6,10 @@ import {
 import fc from 'fast-check';
 
 import {DAY_MS, HOUR_MS, SECOND_MS} from '../../../src/utils/durations';
+import {CREDENTIALS} from '../credentials';
 import {
   createDevice,
   createSyncedDevice,
-  CREDENTIALS,
   getUploadedBatches,
   signIn,
   START_TIME,
