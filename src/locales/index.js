@@ -1,11 +1,11 @@
 import {createInstance} from 'i18next';
 
 import {FALLBACK_LANGUAGE} from '../utils/languages';
-import en from './en';
-import ja from './ja';
-import ko from './ko';
-import zhHans from './zh-Hans';
-import zhHant from './zh-Hant';
+import en from './en.json';
+import ja from './ja.json';
+import ko from './ko.json';
+import zhHans from './zh-Hans.json';
+import zhHant from './zh-Hant.json';
 
 export const RESOURCES = {
   en: {translation: en},

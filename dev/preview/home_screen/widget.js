@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 
-import defaultStrings from '../../../src/locales/en/widgets.json';
+import english from '../../../src/locales/en.json';
 import {formatNoteText} from '../../../src/utils/note_text';
 import {emitDeviceEvent} from '../preview_device';
 import './widget.css';
@@ -11,7 +11,7 @@ import {WidgetText} from './widget_text';
 
 export function Widget({files, manifest, binding, onEdit}) {
   const {kind, url, note, image} = getWidgetState(files, binding);
-  const strings = manifest?.strings ?? defaultStrings;
+  const strings = manifest?.strings ?? english.widgets;
   const {width, height} = binding;
 
   function openUrl(event) {
