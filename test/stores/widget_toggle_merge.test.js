@@ -47,6 +47,16 @@ describe('merging toggles', () => {
     expect(getStoredStates(store)).toEqual([false, true]);
   });
 
+  it('keeps the toggle of a note whose record is unreadable', async () => {
+    const app = await createWidgetTestStore();
+    writeToggle(app.widgetStorage);
+    await app.storage.setItem(`note:${NOTE_ID}`, '{');
+
+    const {widgetStorage} = await restartWidgetTestStore(app);
+
+    expect(await widgetStorage.listFiles('toggles')).toHaveLength(1);
+  });
+
   it('deletes the merged files', async () => {
     const {store, widgetStorage} = await createWidgetTestStore();
     writeToggle(widgetStorage);

@@ -29,6 +29,9 @@ export const NoteRecordsModel = types
     getRecord(id) {
       return self.revision.recordsById.get(id);
     },
+    mayBeUnreadable(id) {
+      return self.unreadableCount > 0 && !self.getRecord(id);
+    },
     getAllRecords() {
       return [...self.revision.recordsById.values()];
     },

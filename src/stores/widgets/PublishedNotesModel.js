@@ -70,11 +70,8 @@ export const PublishedNotesModel = WidgetBindingsModel.named(
 
       get deletedNoteIds() {
         const {notes} = getRoot(self);
-        // An id without a record may belong to an unreadable one.
-        const isKnown = id =>
-          notes.getRecord(id) || notes.unreadableCount === 0;
         return getSelectedNoteIds().filter(
-          id => !getActiveNote(id) && isKnown(id),
+          id => !getActiveNote(id) && !notes.mayBeUnreadable(id),
         );
       },
 

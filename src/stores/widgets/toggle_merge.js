@@ -43,7 +43,10 @@ function saveToggles(notes, note, toggles) {
 export async function mergeToggleFiles(root, publisher) {
   const {widgetStorage} = getEnv(root);
   const {notes, widgets} = root;
-  const toggles = await readToggles(widgetStorage);
+  const allToggles = await readToggles(widgetStorage);
+  const toggles = allToggles.filter(
+    ({noteId}) => !notes.mayBeUnreadable(noteId),
+  );
   if (toggles.length === 0) {
     return;
   }
