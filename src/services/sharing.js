@@ -17,8 +17,9 @@ async function openShareDialog(options) {
   return success ? 'shared' : 'cancelled';
 }
 
+// A failure must not fail the share or the launch; the next call tries again.
 function removeSharedFiles() {
-  return removePath(SHARE_DIRECTORY);
+  return removePath(SHARE_DIRECTORY).catch(() => {});
 }
 
 async function shareFile({fileName, mimeType}, createFile) {
