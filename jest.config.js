@@ -1,3 +1,8 @@
+const os = require('node:os');
+
+// More server tests at once could exhaust PostgreSQL's default 100 connections.
+const MAX_WORKER_COUNT = 4;
+
 // Packages that ship ES modules or JSX, which Jest must transform.
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
@@ -37,6 +42,8 @@ process.env.TZ = 'America/New_York';
 module.exports = {
   // The first test of a file also transforms the modules that load lazily.
   testTimeout: 180000,
+  // The default leaves one core idle, which doubles the time on two cores.
+  maxWorkers: Math.min(os.availableParallelism(), MAX_WORKER_COUNT),
   projects: [
     createAppProject('ios', ['<rootDir>/test/**/*.test.js']),
     createAppProject('android', [

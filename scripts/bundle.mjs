@@ -1,6 +1,7 @@
 // Builds both release bundles, compiles them with hermesc and checks them.
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
@@ -22,6 +23,7 @@ function createBundle(platform, bundlePath) {
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
+    `--max-workers=${availableParallelism()}`,
     // The Xcode and Gradle builds also leave minification to hermesc.
     '--minify=false',
     `--bundle-output=${bundlePath}`,
