@@ -31,9 +31,9 @@ export function listFontFiles() {
 }
 
 export function listLanguages() {
-  return readdirSync('src/locales', {withFileTypes: true})
-    .filter(entry => entry.isDirectory())
-    .map(entry => entry.name);
+  return listFiles('src/locales', ['.json']).map(filePath =>
+    path.basename(filePath, '.json'),
+  );
 }
 
 /** Returns the first capture group of each match of `pattern` in the files. */
