@@ -1,4 +1,3 @@
-/* global TextEncoder */
 import {z} from 'zod';
 
 import {isTombstone} from './note_fields.js';
@@ -14,11 +13,6 @@ const MAX_DEVICE_ID_LENGTH = 64;
 
 const versionSchema = z.int().min(0);
 const deviceIdSchema = z.string().min(1).max(MAX_DEVICE_ID_LENGTH);
-
-/** Returns the size of `value` as UTF-8 JSON, which the byte limits count. */
-export function getJsonByteLength(value) {
-  return new TextEncoder().encode(JSON.stringify(value)).length;
-}
 
 function toArray(value) {
   return Array.isArray(value) ? value : [];

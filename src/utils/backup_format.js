@@ -1,4 +1,4 @@
-/* global TextEncoder */
+import {getByteLength} from '@paperpin/protocol/byte_length';
 import {noteSchema} from '@paperpin/protocol/note_schema';
 import {lightFormat} from 'date-fns/lightFormat';
 
@@ -17,10 +17,6 @@ export class BackupError extends Error {
   }
 }
 
-function countBytes(text) {
-  return new TextEncoder().encode(text).length;
-}
-
 export function getBackupFileName(exportedAt) {
   return `${FORMAT_NAME}-${lightFormat(exportedAt, 'yyyy-MM-dd')}.json`;
 }
@@ -30,7 +26,7 @@ export function createBackupWriter(exportedAt) {
   const header = `{"format":"${FORMAT_NAME}","formatVersion":${FORMAT_VERSION},"exportedAt":${exportedAt},"notes":[\n`;
   const footer = '\n]}\n';
   const lines = [];
-  let byteCount = countBytes(header + footer);
+  let byteCount = getByteLength(header + footer);
 
   return {
     /** Omits a `note` that fails the schema. */
@@ -40,7 +36,7 @@ export function createBackupWriter(exportedAt) {
         return;
       }
       const line = JSON.stringify(data);
-      byteCount += countBytes(line + NOTE_SEPARATOR);
+      byteCount += getByteLength(line + NOTE_SEPARATOR);
       if (byteCount > MAX_BACKUP_BYTES) {
         throw new BackupError('exportTooLarge');
       }

@@ -1,5 +1,5 @@
+import {getByteLength} from '@paperpin/protocol/byte_length';
 import {pickPortableFields} from '@paperpin/protocol/note_fields';
-import {getJsonByteLength} from '@paperpin/protocol/sync_schema';
 
 import {splitIntoBatches} from './batches';
 
@@ -16,7 +16,8 @@ function splitInHalf(uploads) {
 
 /** Returns batches whose request body has at most `maxBytes`, or one upload. */
 export function splitByByteLength(uploads, maxBytes) {
-  if (uploads.length <= 1 || getJsonByteLength({notes: uploads}) <= maxBytes) {
+  const byteLength = getByteLength(JSON.stringify({notes: uploads}));
+  if (uploads.length <= 1 || byteLength <= maxBytes) {
     return [uploads];
   }
   return splitInHalf(uploads).flatMap(half =>

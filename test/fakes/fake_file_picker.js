@@ -1,3 +1,5 @@
+import {getByteLength} from '@paperpin/protocol/byte_length';
+
 /** Picks a file that holds `contents`; null cancels. Set `error` to fail. */
 export function createFakeFilePicker(contents = null) {
   const filePicker = {
@@ -10,7 +12,7 @@ export function createFakeFilePicker(contents = null) {
       if (filePicker.contents === null) {
         return {status: 'cancelled'};
       }
-      if (new TextEncoder().encode(filePicker.contents).length > maxBytes) {
+      if (getByteLength(filePicker.contents) > maxBytes) {
         return {status: 'tooLarge'};
       }
       return {status: 'picked', contents: filePicker.contents};

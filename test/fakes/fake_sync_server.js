@@ -1,7 +1,5 @@
-import {
-  getJsonByteLength,
-  MAX_UPLOAD_BYTES,
-} from '@paperpin/protocol/sync_schema';
+import {getByteLength} from '@paperpin/protocol/byte_length';
+import {MAX_UPLOAD_BYTES} from '@paperpin/protocol/sync_schema';
 
 import {createAccountService} from '../../server/src/accounts/account_service';
 import {ApiError} from '../../server/src/api_error';
@@ -58,7 +56,7 @@ function createHandlers(dependencies) {
     async uploadNotes(token, uploads) {
       const account = await accounts.authenticateToken(token);
       const body = {notes: uploads};
-      if (getJsonByteLength(body) > MAX_UPLOAD_BYTES) {
+      if (getByteLength(JSON.stringify(body)) > MAX_UPLOAD_BYTES) {
         throw new ApiError('body_too_large', 'The request body is too large');
       }
       return notes.uploadNotes(account, body);

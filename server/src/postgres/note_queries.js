@@ -1,30 +1,31 @@
 import {createNoteRow, parseNoteRow} from '../notes/note_rows.js';
 
 // In the column order of the INSERT in upsertNotes.
-const ROW_FIELDS = [
+const METADATA_FIELDS = [
   'id',
   'syncVersion',
   'updatedAt',
   'isTombstone',
   'byteLength',
-  'content',
 ];
 
 async function upsertNotes(runQuery, userId, notes) {
   const rows = notes.map(createNoteRow);
-  const columns = ROW_FIELDS.map(field => rows.map(row => row[field]));
+  const columns = METADATA_FIELDS.map(field => rows.map(row => row[field]));
+  // JSON text has no line feed. An array parameter would escape every quote.
+  const contents = rows.map(row => row.content).join('\n');
   await runQuery(
     `INSERT INTO notes (user_id, note_id, sync_version, updated_at,
        is_tombstone, byte_length, content)
      SELECT $1, * FROM unnest($2::uuid[], $3::bigint[], $4::bigint[],
-       $5::boolean[], $6::integer[], $7::text[])
+       $5::boolean[], $6::integer[], string_to_array($7, chr(10)))
      ON CONFLICT (user_id, note_id) DO UPDATE SET
        sync_version = excluded.sync_version,
        updated_at = excluded.updated_at,
        is_tombstone = excluded.is_tombstone,
        byte_length = excluded.byte_length,
        content = excluded.content`,
-    [userId, ...columns],
+    [userId, ...columns, contents],
   );
 }
 
