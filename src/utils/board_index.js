@@ -73,16 +73,15 @@ function getBucketIndex(y) {
 /** Buckets cards by y, so that a scroll reads only those near the viewport. */
 export function createBoardIndex(notes) {
   const cards = createReachableCards(notes);
-  const buckets = [];
+  const bottom = getCardsBottom(cards);
+  const buckets = Array.from({length: getBucketIndex(bottom) + 1}, () => []);
   for (const card of cards) {
-    const bucketIndex = getBucketIndex(card.y);
-    buckets[bucketIndex] ??= [];
-    buckets[bucketIndex].push(card);
+    buckets[getBucketIndex(card.y)].push(card);
   }
   return {
     cards,
     buckets: buckets.map(cullOccludedCards),
-    bottom: getCardsBottom(cards),
+    bottom,
   };
 }
 
